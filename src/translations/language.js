@@ -1,0 +1,32 @@
+import {LANGUAGES} from '@constants/options';
+
+const DEFAULT_LOCALE_TAGS = {
+  en: 'en-GB',
+  // The UAE writes Western digits.
+  ar: 'ar-AE-u-nu-latn',
+  ja: 'ja-JP',
+};
+
+/** `systemLocales` is the result of react-native-localize's getLocales(). */
+export function resolveLanguage(languageSetting, systemLocales) {
+  if (languageSetting !== 'system') {
+    return languageSetting;
+  }
+  const languageCodes = systemLocales.map(locale => locale.languageCode);
+  return languageCodes.find(code => LANGUAGES.includes(code)) ?? 'en';
+}
+
+/** Returns the locale tag that formats dates and numbers in `language`. */
+export function resolveLocaleTag(language, systemLocales) {
+  const countryCode = systemLocales.find(
+    locale => locale.languageCode === 'en',
+  )?.countryCode;
+  // Older Android versions lack en-AE and would put the month first.
+  return language === 'en' && countryCode && countryCode !== 'AE'
+    ? `en-${countryCode}`
+    : DEFAULT_LOCALE_TAGS[language];
+}
+
+export function getLanguageDirection(language) {
+  return language === 'ar' ? 'rtl' : 'ltr';
+}

@@ -1,0 +1,27 @@
+import {createDateFormatters} from './dateFormatters';
+import {createI18n} from './i18n';
+import {getLanguageDirection, resolveLocaleTag} from './language';
+import {createNumberFormatters} from './numberFormatters';
+import {createRecordFormatters} from './recordFormatters';
+
+/**
+ * Returns `t` and every formatter for one language. `systemLocale` is
+ * `{locales, uses24HourClock}`, as the phone reports them.
+ */
+export function createLocalizer(language, systemLocale) {
+  const i18n = createI18n(language);
+  const context = {
+    t: i18n.t,
+    localeTag: resolveLocaleTag(language, systemLocale.locales),
+    uses24HourClock: systemLocale.uses24HourClock,
+  };
+  return {
+    i18n,
+    t: i18n.t,
+    language,
+    direction: getLanguageDirection(language),
+    ...createDateFormatters(context),
+    ...createNumberFormatters(context),
+    ...createRecordFormatters(context),
+  };
+}
