@@ -1,0 +1,27 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+/* A phone draws neither scroll bars that take up space nor input outlines. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* react-native-safe-area-context reads the insets from this element. */
+body > div[style*='safe-area-inset-top'] {
+  padding: 47px 0 34px !important;
+}

@@ -1,0 +1,46 @@
+// Imitates the system's text size. It scales each text element once, when it
+// appears, and ignores `allowFontScaling` and `maxFontSizeMultiplier`.
+import {Dimensions} from 'react-native';
+import {ICON_FONT_FAMILY} from './fonts';
+
+// react-native-web sets `dir` on Text, and renders nested Text as a span.
+const TEXT_SELECTOR = '[dir], span, input, textarea, select';
+
+function measureText(element) {
+  const {fontFamily, fontSize, lineHeight} = getComputedStyle(element);
+  const isInherited =
+    element.tagName === 'SPAN' &&
+    fontSize === getComputedStyle(element.parentElement).fontSize;
+  const isScalable = !isInherited && !fontFamily.includes(ICON_FONT_FAMILY);
+  return {element, fontSize, lineHeight, isScalable};
+}
+
+export function applyFontScale(fontScale) {
+  const visitedElements = new WeakSet();
+  const scaleLength = length =>
+    length.endsWith('px') ? `${parseFloat(length) * fontScale}px` : length;
+
+  function scaleNewText() {
+    const measurements = [...document.body.querySelectorAll(TEXT_SELECTOR)]
+      .filter(element => !visitedElements.has(element))
+      .map(measureText);
+    for (const {element, fontSize, lineHeight, isScalable} of measurements) {
+      visitedElements.add(element);
+      if (isScalable) {
+        element.style.fontSize = scaleLength(fontSize);
+        element.style.lineHeight = scaleLength(lineHeight);
+      }
+    }
+  }
+
+  function reportFontScale() {
+    Dimensions.get('window').fontScale = fontScale;
+  }
+
+  new MutationObserver(scaleNewText).observe(document.body, {
+    childList: true,
+    subtree: true,
+  });
+  reportFontScale();
+  Dimensions.addEventListener('change', reportFontScale);
+}
