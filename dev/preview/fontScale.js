@@ -5,13 +5,18 @@ import {ICON_FONT_FAMILY} from './fonts';
 
 // react-native-web sets `dir` on Text, and renders nested Text as a span.
 const TEXT_SELECTOR = '[dir], span, input, textarea, select';
+// The native wheels keep their size.
+const DATE_PICKER_SELECTOR = ':has(> [data-testid="date-picker-input"])';
 
 function measureText(element) {
   const {fontFamily, fontSize, lineHeight} = getComputedStyle(element);
   const isInherited =
     element.tagName === 'SPAN' &&
     fontSize === getComputedStyle(element.parentElement).fontSize;
-  const isScalable = !isInherited && !fontFamily.includes(ICON_FONT_FAMILY);
+  const isScalable =
+    !isInherited &&
+    !fontFamily.includes(ICON_FONT_FAMILY) &&
+    !element.closest(DATE_PICKER_SELECTOR);
   return {element, fontSize, lineHeight, isScalable};
 }
 
