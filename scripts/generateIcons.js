@@ -1,8 +1,8 @@
 // Renders every launcher, notification and launch image from assets/icon/icon.svg.
-const {execFileSync} = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 const {chromium} = require('@playwright/test');
+const playwrightConfig = require('../playwright.config');
 
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const ANDROID_RESOURCES = 'android/app/src/main/res';
@@ -90,13 +90,6 @@ function listImages() {
   return [...androidImages, ...iosLaunchImages, iosAppIcon];
 }
 
-function findChromium() {
-  return (
-    process.env.CHROMIUM_PATH ??
-    execFileSync('which', ['chromium'], {encoding: 'utf8'}).trim()
-  );
-}
-
 async function renderImage(page, svg, image) {
   const {size, cropSize, padding = 0, scale = 1, css = ''} = image;
   const cropOffset = (108 - cropSize) / 2;
@@ -114,7 +107,7 @@ async function renderImage(page, svg, image) {
 async function generateIcons() {
   const svgPath = path.join(PROJECT_DIRECTORY, 'assets/icon/icon.svg');
   const svg = fs.readFileSync(svgPath, 'utf8');
-  const browser = await chromium.launch({executablePath: findChromium()});
+  const browser = await chromium.launch(playwrightConfig.use.launchOptions);
   try {
     const page = await browser.newPage();
     for (const image of listImages()) {
