@@ -8,8 +8,8 @@ export const FORMAT_VERSION = 1;
 const LIST_FIELDS = ['staff', 'deadlines', 'leaveEntries'];
 const OBJECT_FIELDS = ['referenceValues', 'entitlement', 'settings'];
 
-// Deadlines and leave grow with the years but rarely change. Their JSON text is
-// cached by identity, so that a save does not serialise them again.
+// The lists grow with the household but rarely change. Their JSON text is cached
+// by identity, so that a save does not serialise them again.
 const jsonTextsByList = new WeakMap();
 
 function stringifyList(list) {
@@ -17,6 +17,16 @@ function stringifyList(list) {
     jsonTextsByList.set(list, stringifyAsciiJson(list));
   }
   return jsonTextsByList.get(list);
+}
+
+function stringifyField(field, value) {
+  if (LIST_FIELDS.includes(field)) {
+    return stringifyList(value);
+  }
+  // File names are ASCII, so the scan for characters to escape is skipped.
+  return field === 'partitionFiles'
+    ? JSON.stringify(value)
+    : stringifyAsciiJson(value);
 }
 
 function isObject(value) {
@@ -68,11 +78,8 @@ export function stringifyManifest({
   if (!isValidManifest(manifest)) {
     throw new TypeError('ledger lacks a field that the manifest requires');
   }
-  const {deadlines, leaveEntries, ...otherFields} = manifest;
-  const members = [
-    stringifyAsciiJson(otherFields).slice(1, -1),
-    `"deadlines":${stringifyList(deadlines)}`,
-    `"leaveEntries":${stringifyList(leaveEntries)}`,
-  ];
+  const members = Object.keys(manifest).map(
+    field => `"${field}":${stringifyField(field, manifest[field])}`,
+  );
   return `{${members.join(',')}}`;
 }
