@@ -51,6 +51,10 @@ export function createBackupFiles({
       return null;
     }
     checkBackupSize(file.size);
+    // Android would report an empty file as a failed copy.
+    if (file.size === 0) {
+      return '';
+    }
     const path = await copyToCache(file);
     try {
       // Some Android providers report no size for the original.

@@ -39,25 +39,23 @@ function getEnclosingRange(dates) {
 }
 
 /**
- * Returns the dates that the monthly figures cover: from the start of employment
- * to the end of the current or final month, widened to every work entry and
- * limited to `range`.
+ * Returns the dates that the monthly figures cover: the employment up to the end
+ * of the current month, widened to every work entry and limited to `range`.
  */
 function getWorkRange({staff, workEntries, range, today}) {
   const activeRange = getEnclosingRange([
     staff.startDate,
-    getLaterDate(staff.startDate, getLatestEmploymentDate(staff, today)),
+    getLaterDate(
+      staff.startDate,
+      getLatestEmploymentDate(staff, getMonthRange(today).endDate),
+    ),
     ...workEntries.map(entry => entry.date),
   ]);
-  const wholeMonths = {
-    startDate: activeRange.startDate,
-    endDate: getMonthRange(activeRange.endDate).endDate,
-  };
   if (!range) {
-    return wholeMonths;
+    return activeRange;
   }
-  return doRangesOverlap(range, wholeMonths)
-    ? intersectRanges(range, wholeMonths)
+  return doRangesOverlap(range, activeRange)
+    ? intersectRanges(range, activeRange)
     : range;
 }
 

@@ -5,23 +5,27 @@ import {createBadge, createSection, createTable} from './reportParts';
 
 const NO_VALUE = '–';
 
-const MONTH_COLUMNS = [
-  {key: 'month', width: 4},
-  {key: 'workedDays', width: 3, alignment: 'end'},
-  {key: 'workHours', width: 4, alignment: 'end'},
-  {key: 'shortRests', width: 4, alignment: 'end'},
-  {key: 'shortWeeks', width: 4, alignment: 'end'},
-];
-const PAY_COLUMN = {key: 'estimatedPay', width: 4, alignment: 'end'};
-
 const DAY_COLUMNS = [
-  {key: 'date', width: 4},
-  {key: 'times', width: 8},
-  {key: 'break', width: 3, alignment: 'end'},
-  {key: 'worked', width: 4, alignment: 'end'},
-  {key: 'restBefore', width: 4, alignment: 'end'},
-  {key: 'restResult', width: 6, alignment: 'end'},
+  {key: 'date', width: 18},
+  {key: 'times', width: 28},
+  {key: 'break', width: 12, alignment: 'end'},
+  {key: 'worked', width: 14, alignment: 'end'},
+  {key: 'restBefore', width: 14, alignment: 'end'},
+  {key: 'restResult', width: 14, alignment: 'end'},
 ];
+
+const PAY_COLUMN = {key: 'estimatedPay', width: 18, alignment: 'end'};
+
+function listMonthColumns(showsPay) {
+  return [
+    {key: 'month', width: showsPay ? 17 : 17 + PAY_COLUMN.width},
+    {key: 'workedDays', width: 13, alignment: 'end'},
+    {key: 'workHours', width: 17, alignment: 'end'},
+    {key: 'shortRests', width: 17, alignment: 'end'},
+    {key: 'shortWeeks', width: 18, alignment: 'end'},
+    ...(showsPay ? [PAY_COLUMN] : []),
+  ];
+}
 
 function groupMonthsByYear(months) {
   const monthsByYear = {};
@@ -34,7 +38,7 @@ function groupMonthsByYear(months) {
 export function createMonthSection({staff, months, pay}, localizer) {
   const {t, formatDate, formatDuration, formatMoney, formatNumber} = localizer;
   const showsPay = pay !== null && pay.amountCents !== null;
-  const columns = showsPay ? [...MONTH_COLUMNS, PAY_COLUMN] : MONTH_COLUMNS;
+  const columns = listMonthColumns(showsPay);
   const formatShortfalls = count =>
     count > 0 ? createBadge(formatNumber(count), 'warning') : formatNumber(0);
   const createRow = month => ({
@@ -59,6 +63,11 @@ export function createMonthSection({staff, months, pay}, localizer) {
   return createSection(t, {key: 'hours', iconName: 'clock'}, blocks);
 }
 
+/** Uses no-break spaces, and a word joiner after a dash. */
+function preventLineBreaks(text) {
+  return text.replace(/ /g, '\u00a0').replace(/[–〜]/g, '$&\u2060');
+}
+
 /** Intl and i18next are slow, and a log repeats a few shifts and durations. */
 function memoize(format, getKey = value => value) {
   const textsByKey = new Map();
@@ -78,10 +87,10 @@ export function createLogBlockBuilder({staff}, localizer) {
   const listSeparator = t('format.listSeparator');
   const formatDuration = memoize(localizer.formatDuration);
   const formatShift = memoize(
-    entry =>
-      isOvernight(entry)
-        ? t('report:log.overnight', {times: formatTimeRange(entry)})
-        : formatTimeRange(entry),
+    entry => {
+      const times = preventLineBreaks(formatTimeRange(entry));
+      return isOvernight(entry) ? t('report:log.overnight', {times}) : times;
+    },
     entry => entry.start + entry.end,
   );
 
@@ -120,9 +129,9 @@ export function createLogBlockBuilder({staff}, localizer) {
     return {
       rowClass: 'week',
       cells: [
-        {text: formatDateRange(week, 'dayMonth'), width: 6},
-        {text: summary, width: 14},
-        {...badge, width: 9},
+        formatDateRange(week, 'dayMonth'),
+        {text: summary, width: 54},
+        {...badge, width: 28},
       ],
     };
   }

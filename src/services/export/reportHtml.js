@@ -25,12 +25,8 @@ const SECTION_BUILDERS = [
   createReferenceSection,
 ];
 
-function renderBlock(block, {direction}) {
-  return Mustache.render(
-    BLOCK_TEMPLATE,
-    {...block, direction},
-    REPORT_PARTIALS,
-  );
+function renderBlock(block) {
+  return Mustache.render(BLOCK_TEMPLATE, block, REPORT_PARTIALS);
 }
 
 function renderDailyLog(model, localizer, onProgress) {
@@ -47,7 +43,7 @@ function renderDailyLog(model, localizer, onProgress) {
     model.months.filter(month => month.workedDayCount > 0),
     (month, index) => {
       const block = createLogBlock(month);
-      return renderBlock(index === 0 ? addHeading(block) : block, localizer);
+      return renderBlock(index === 0 ? addHeading(block) : block);
     },
     {chunkSize: MONTHS_PER_CHUNK, onProgress},
   );
@@ -58,13 +54,13 @@ export async function renderReportHtml(model, localizer, onProgress) {
   const {language, direction} = localizer;
   const sectionBlocks = SECTION_BUILDERS.flatMap(createBlocks =>
     createBlocks(model, localizer),
-  ).map(block => renderBlock(block, localizer));
+  ).map(renderBlock);
   const logBlocks = await renderDailyLog(model, localizer, onProgress);
   const view = {
     ...createReportSummary(model, localizer),
     language,
     direction,
-    styles: createReportStyles(language),
+    styles: createReportStyles(localizer),
     blocksHtml: [...sectionBlocks, ...logBlocks].join('\n'),
   };
   // Native code takes the HTML as UTF-8, which has no lone surrogates.

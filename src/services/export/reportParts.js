@@ -18,17 +18,17 @@ export function createIcon(name, tone = 'info') {
   return {path: ICON_PATHS[name], tone};
 }
 
-export function createBadge(text, badgeTone) {
-  return {text, badgeTone};
+export function createBadge(label, tone) {
+  return {badge: {label, tone}};
 }
 
 /** Marks `text` as taking its direction from its own first letter. */
 export function createUserText(text) {
-  return {text, isUserText: true};
+  return {userText: text};
 }
 
 /**
- * `columns` are `{key, width, alignment}`, with relative widths. `rows` are
+ * `columns` are `{key, width, alignment}`, with widths in percent. `rows` are
  * `{cells, details, rowClass}`: a cell is text, a badge or user text, and each
  * of `details` is a full-width line below the cells.
  */

@@ -15,37 +15,37 @@ const DEADLINE_TONES = {
 };
 
 const DEADLINE_COLUMNS = [
-  {key: 'label', width: 4},
-  {key: 'type', width: 2},
-  {key: 'expiryDate', width: 3},
-  {key: 'status', width: 3, alignment: 'end'},
+  {key: 'label', width: 38},
+  {key: 'type', width: 16},
+  {key: 'expiryDate', width: 20},
+  {key: 'status', width: 26, alignment: 'end'},
 ];
 
 const BALANCE_COLUMNS = [
-  {key: 'employmentYear', width: 4},
-  {key: 'entitlement', width: 2, alignment: 'end'},
-  {key: 'annualUsed', width: 2, alignment: 'end'},
-  {key: 'annualRemaining', width: 2, alignment: 'end'},
-  {key: 'sickUsed', width: 2, alignment: 'end'},
+  {key: 'employmentYear', width: 36},
+  {key: 'entitlement', width: 16, alignment: 'end'},
+  {key: 'annualUsed', width: 16, alignment: 'end'},
+  {key: 'annualRemaining', width: 16, alignment: 'end'},
+  {key: 'sickUsed', width: 16, alignment: 'end'},
 ];
 
 const LEAVE_COLUMNS = [
-  {key: 'dates', width: 4},
-  {key: 'type', width: 2},
-  {key: 'note', width: 4},
-  {key: 'days', width: 2, alignment: 'end'},
+  {key: 'dates', width: 32},
+  {key: 'type', width: 18},
+  {key: 'note', width: 36},
+  {key: 'days', width: 14, alignment: 'end'},
 ];
 
 const PAY_COLUMNS = [
-  {key: 'period', width: 4},
-  {key: 'rate', width: 4},
-  {key: 'estimatedPay', width: 3, alignment: 'end'},
+  {key: 'period', width: 34},
+  {key: 'rate', width: 42},
+  {key: 'estimatedPay', width: 24, alignment: 'end'},
 ];
 
 const REFERENCE_COLUMNS = [
-  {key: 'referenceValue', width: 1},
-  {key: 'value', width: 1},
-  {key: 'lastReviewed', width: 1, alignment: 'end'},
+  {key: 'referenceValue', width: 32},
+  {key: 'value', width: 24},
+  {key: 'lastReviewed', width: 44, alignment: 'end'},
 ];
 
 function formatDaysLeft(t, daysLeft) {
@@ -129,12 +129,9 @@ export function createLeaveSection({leaveYears}, localizer) {
 
 export function createPaySection({staff, pay}, localizer) {
   const {t, formatDateRange, formatDuration, formatMoney} = localizer;
-  if (!pay) {
+  // The profile says when the rate is not set.
+  if (!pay || pay.amountCents === null) {
     return [];
-  }
-  const section = {key: 'pay', iconName: 'banknote'};
-  if (pay.amountCents === null) {
-    return createSection(t, section, []);
   }
   const rate = formatMoney(staff.rate, staff.currency);
   const cells = [
@@ -144,7 +141,8 @@ export function createPaySection({staff, pay}, localizer) {
       : t('report:pay.monthly', {rate}),
     createBadge(formatMoney(pay.amountCents / 100, staff.currency), 'info'),
   ];
-  return createSection(t, {...section, description: t('report:pay.notice')}, [
+  const description = t('report:pay.notice');
+  return createSection(t, {key: 'pay', iconName: 'banknote', description}, [
     {table: createTable(t, PAY_COLUMNS, [{cells}])},
   ]);
 }

@@ -19,7 +19,8 @@ const TONE_RULES = TONES.map(
 
 // Lengths are whole pixels: fractions and percentage margins can hang iOS.
 // Text never depends on a background, which iOS before 16.4 may not print.
-export function createReportStyles(language) {
+export function createReportStyles({language, direction}) {
+  const startSide = direction === 'rtl' ? 'right' : 'left';
   const fontFamily = FONT_FAMILIES[language];
   return `
 /* iOS takes its margins from the library's padding option, Android from here. */
@@ -31,7 +32,7 @@ export function createReportStyles(language) {
 }
 * {box-sizing: border-box; margin: 0; padding: 0}
 html {-webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none}
-body {font: 11px/16px ${fontFamily}; color: ${colors.textPrimary}; overflow-wrap: anywhere}
+body {padding: 0 1px; font: 11px/16px ${fontFamily}; color: ${colors.textPrimary}; overflow-wrap: anywhere}
 h1 {font-size: 24px; line-height: 34px; font-weight: 600}
 h2 {font-size: 16px; line-height: 24px; font-weight: 600}
 h3 {font-size: 12px; line-height: 20px; font-weight: 600}
@@ -60,24 +61,26 @@ svg {flex: none; fill: none; stroke: currentColor; stroke-width: 2; stroke-linec
 
 .block {padding-top: 12px; page-break-inside: avoid}
 .new-page {page-break-before: always}
-.heading {padding: 12px 0 8px}
+.heading {padding: 8px 0 6px}
 .new-page .heading {padding-top: 0}
 .heading .icon {margin-inline-end: 10px}
-.subheading {justify-content: space-between; padding: 0 8px 4px}
+.subheading {justify-content: space-between; padding: 0 6px 4px}
 .subheading h3 {flex: none; margin-inline-end: 16px}
-.empty {padding: 12px 16px; border: 1px dashed ${colors.divider}; border-radius: 12px; color: ${colors.textSecondary}}
+.empty {padding: 8px 16px; border: 1px dashed ${colors.divider}; border-radius: 12px; color: ${colors.textSecondary}}
 .note {white-space: pre-wrap; font-size: 12px; line-height: 19px; text-align: start}
 .notice {margin-top: 12px; line-height: 18px}
 
 /* Rows are block-level boxes because WebKit splits true table rows across pages. */
 table {width: 100%; border-spacing: 0; table-layout: fixed}
 tbody {display: block}
-tr {display: flex; flex-wrap: wrap; align-items: baseline; padding: 3px 0; border-bottom: 1px solid ${colors.divider}; page-break-inside: avoid}
-th, td {display: block; flex-basis: 0; min-width: 0; padding: 0 8px; text-align: start}
+tr {display: flow-root; padding: 3px 0; border-bottom: 1px solid ${colors.divider}; page-break-inside: avoid}
+th, td {display: block; min-height: 16px; float: ${startSide}; padding: 0 6px; text-align: start}
 thead tr {padding: 5px 0; border: 0; border-radius: 6px; background: ${colors.surface}}
+td {word-break: keep-all}
+td bdi {word-break: normal}
 th {font-size: 10px; font-weight: 500; color: ${colors.textSecondary}}
 .end {text-align: end}
-.detail {flex-basis: 100%; white-space: pre-wrap}
+.detail {width: 100%; white-space: pre-wrap}
 .week {padding-top: 6px; color: ${colors.infoText}}
 .week td:first-child {font-weight: 600}
 .badge {display: inline-block; padding: 0 6px; border-radius: 5px; font-size: 10px; font-weight: 500}

@@ -1,11 +1,17 @@
-// Every value passes through an escaping {{tag}}. Cells and user text are in
-// <bdi>, so that their direction cannot reorder what surrounds them.
+// Every value passes through an escaping {{tag}}. User text is in <bdi> or
+// has dir="auto", so that its direction cannot reorder what surrounds it.
 
 const ICON = `<span class="icon {{tone}}"><svg viewBox="0 0 24 24"><path d="{{path}}"/></svg></span>`;
 
+// A ten-year report has 20,000 cells, so a plain cell has no inner element.
+const CELL =
+  '<td class="{{alignment}}" style="width:{{width}}%">{{text}}' +
+  '{{#userText}}<bdi>{{userText}}</bdi>{{/userText}}' +
+  '{{#badge}}<span class="badge {{tone}}">{{label}}</span>{{/badge}}</td>';
+
 const TABLE = `<table>
-<thead><tr>{{#columns}}<th class="{{alignment}}" style="flex-grow:{{width}}">{{label}}</th>{{/columns}}</tr></thead>
-<tbody>{{#rows}}<tr class="{{rowClass}}">{{#cells}}<td class="{{alignment}}" style="flex-grow:{{width}}"><bdi{{#badgeTone}} class="badge {{badgeTone}}"{{/badgeTone}}{{#isUserText}} dir="auto"{{/isUserText}}{{^isUserText}} dir="{{direction}}"{{/isUserText}}>{{text}}</bdi></td>{{/cells}}{{#details}}<td class="detail caption"><bdi>{{.}}</bdi></td>{{/details}}</tr>
+<thead><tr>{{#columns}}<th class="{{alignment}}" style="width:{{width}}%">{{label}}</th>{{/columns}}</tr></thead>
+<tbody>{{#rows}}<tr class="{{rowClass}}">{{#cells}}${CELL}{{/cells}}{{#details}}<td class="detail caption"><bdi>{{.}}</bdi></td>{{/details}}</tr>
 {{/rows}}</tbody>
 </table>`;
 
