@@ -87,6 +87,8 @@ module.exports = {
     btoa: 'readonly',
     clearTimeout: 'readonly',
     console: 'readonly',
+    Intl: 'readonly',
+    performance: 'readonly',
     setTimeout: 'readonly',
   },
   rules: {

@@ -25,3 +25,13 @@ textarea {
 body > div[style*='safe-area-inset-top'] {
   padding: 47px 0 34px !important;
 }
+
+/* A phone mirrors left-aligned text in a right-to-left layout. */
+html[dir='rtl'] [style*='text-align: left'] {
+  text-align: right !important;
+}
+
+/* Android draws its picker inside our own outlined box. */
+select {
+  outline: none;
+}

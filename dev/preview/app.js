@@ -1,6 +1,6 @@
 // The preview's counterpart of the phone entry, index.js.
 import {createRoot} from 'react-dom/client';
-import {StyleSheet, View} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import App from '../../App';
 import {applyFontScale} from './fontScale';
 import {loadFonts} from './fonts';
@@ -9,6 +9,9 @@ import {createPreviewDependencies} from './previewDependencies';
 import {openSnapshotStore} from './snapshotStore';
 
 const styles = StyleSheet.create({root: {flex: 1}});
+
+// react-native-web lacks this method. Its Modal moves the focus by itself.
+AccessibilityInfo.sendAccessibilityEvent = () => {};
 
 async function startPreview() {
   const [snapshotStore] = await Promise.all([openSnapshotStore(), loadFonts()]);

@@ -1,5 +1,5 @@
 // Imitates the system's text size. It scales each text element once, when it
-// appears, and ignores `allowFontScaling` and `maxFontSizeMultiplier`.
+// appears.
 import {Dimensions} from 'react-native';
 import {ICON_FONT_FAMILY} from './fonts';
 
@@ -7,6 +7,23 @@ import {ICON_FONT_FAMILY} from './fonts';
 const TEXT_SELECTOR = '[dir], span, input, textarea, select';
 // The native wheels keep their size.
 const DATE_PICKER_SELECTOR = ':has(> [data-testid="date-picker-input"])';
+
+/** react-native-web drops this prop, so it is read from the React element. */
+function getMaxFontScale(element) {
+  const fiberKey = Object.keys(element).find(key =>
+    key.startsWith('__reactFiber'),
+  );
+  const fibers = [
+    element[fiberKey]?.return,
+    element[fiberKey]?.return?.return,
+    element[fiberKey]?.return?.return?.return,
+  ];
+  return (
+    fibers
+      .map(fiber => fiber?.memoizedProps?.maxFontSizeMultiplier)
+      .find(Boolean) ?? Infinity
+  );
+}
 
 function measureText(element) {
   const {fontFamily, fontSize, lineHeight} = getComputedStyle(element);
@@ -22,8 +39,8 @@ function measureText(element) {
 
 export function applyFontScale(fontScale) {
   const visitedElements = new WeakSet();
-  const scaleLength = length =>
-    length.endsWith('px') ? `${parseFloat(length) * fontScale}px` : length;
+  const scaleLength = (length, scale) =>
+    length.endsWith('px') ? `${parseFloat(length) * scale}px` : length;
 
   function scaleNewText() {
     const measurements = [...document.body.querySelectorAll(TEXT_SELECTOR)]
@@ -32,8 +49,9 @@ export function applyFontScale(fontScale) {
     for (const {element, fontSize, lineHeight, isScalable} of measurements) {
       visitedElements.add(element);
       if (isScalable) {
-        element.style.fontSize = scaleLength(fontSize);
-        element.style.lineHeight = scaleLength(lineHeight);
+        const scale = Math.min(fontScale, getMaxFontScale(element));
+        element.style.fontSize = scaleLength(fontSize, scale);
+        element.style.lineHeight = scaleLength(lineHeight, scale);
       }
     }
   }

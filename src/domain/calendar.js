@@ -41,6 +41,7 @@ export function toLocalInstant(date, time) {
 
 export function isValidDate(value) {
   return (
+    typeof value === 'string' &&
     /^\d{4}-\d{2}-\d{2}$/.test(value) &&
     !Number.isNaN(toDayNumber(value)) &&
     fromDayNumber(toDayNumber(value)) === value
@@ -48,7 +49,12 @@ export function isValidDate(value) {
 }
 
 export function isValidTime(value) {
-  return /^([01]\d|2[0-3]):[0-5]\d$/.test(value);
+  return typeof value === 'string' && /^([01]\d|2[0-3]):[0-5]\d$/.test(value);
+}
+
+/** Wraps around midnight. */
+export function addHours(time, hourCount) {
+  return moment.utc(time, 'HH:mm').add(hourCount, 'hours').format('HH:mm');
 }
 
 export function addDays(date, dayCount) {

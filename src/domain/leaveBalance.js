@@ -43,3 +43,8 @@ export function calculateLeaveBalance({
     sickUsedDays: countUsedDays('sick'),
   };
 }
+
+/** Returns the share of the entitlement that remains, from 0 to 1. */
+export function getRemainingFraction({annualRemainingDays, entitlementDays}) {
+  return annualRemainingDays > 0 ? annualRemainingDays / entitlementDays : 0;
+}

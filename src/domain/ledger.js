@@ -1,5 +1,6 @@
 // The ledger is everything that the app stores. docs/storage-format.md lists
 // the fields of each record.
+import {countRecords} from './partitions';
 import {applyBundledDefaults} from './referenceValues';
 
 const MONDAY = 1;
@@ -26,5 +27,19 @@ export function createEmptyLedger() {
       // Set just before the app restarts to change its layout direction.
       directionRestart: null,
     },
+  };
+}
+
+/** Counts each collection's records that belong to the people in `staffIds`. */
+export function countLedgerRecords(ledger, staffIds) {
+  const countList = records =>
+    records.filter(record => staffIds.includes(record.staffId)).length;
+  const countPartitioned = collection =>
+    staffIds.reduce((sum, id) => sum + countRecords(collection[id]), 0);
+  return {
+    deadlines: countList(ledger.deadlines),
+    workEntries: countPartitioned(ledger.workEntries),
+    leaveEntries: countList(ledger.leaveEntries),
+    evaluationNotes: countPartitioned(ledger.evaluationNotes),
   };
 }

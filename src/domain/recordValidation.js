@@ -6,16 +6,23 @@ import {leaveEntrySchema, validateFields, workEntrySchema} from './schemas';
 import {doWorkEntriesOverlap} from './workHours';
 
 /** `partitionsByYear` holds the person's entries, without the one being edited. */
-export function validateWorkEntry(values, partitionsByYear) {
+export function validateWorkEntry(
+  values,
+  partitionsByYear,
+  unsavedEntries = [],
+) {
   const {fields, errors} = validateFields(workEntrySchema, values);
   if (errors) {
     return {errors};
   }
   // An entry is shorter than a day, so only adjacent dates can overlap it.
-  const conflict = listRecordsInRange(partitionsByYear, {
+  const savedEntries = listRecordsInRange(partitionsByYear, {
     startDate: addDays(fields.date, -1),
     endDate: addDays(fields.date, 1),
-  }).find(entry => doWorkEntriesOverlap(entry, fields));
+  });
+  const conflict = [...savedEntries, ...unsavedEntries].find(entry =>
+    doWorkEntriesOverlap(entry, fields),
+  );
   return conflict ? {errors: {end: {code: 'workOverlap', conflict}}} : {fields};
 }
 
@@ -29,4 +36,21 @@ export function validateLeaveEntry(values, leaveEntries) {
   return conflict
     ? {errors: {endDate: {code: 'leaveOverlap', conflict}}}
     : {fields: {...fields, days: countDaysInRange(fields)}};
+}
+
+/** Validates entries that are added together, also against each other. */
+export function validateWorkEntries(valuesList, partitionsByYear) {
+  const fieldsList = [];
+  for (const values of valuesList) {
+    const {fields, errors} = validateWorkEntry(
+      values,
+      partitionsByYear,
+      fieldsList,
+    );
+    if (errors) {
+      return {errors};
+    }
+    fieldsList.push(fields);
+  }
+  return {fieldsList};
 }

@@ -20,7 +20,10 @@ export function listReminderDates(expiryDate, now) {
 
 function listFutureReminders(deadline, now) {
   return listReminderDates(deadline.expiryDate, now)
-    .filter(({isPast}) => !isPast)
+    .filter(
+      ({date, isPast}) =>
+        !isPast && date <= (deadline.lastReminderDate ?? date),
+    )
     .map(({offsetDays, timestamp}) => ({
       id: getReminderId(deadline.id, offsetDays),
       deadlineId: deadline.id,
@@ -29,7 +32,10 @@ function listFutureReminders(deadline, now) {
     }));
 }
 
-/** Lists the soonest reminders after the `Date` object `now`, ascending. */
+/**
+ * Lists the soonest reminders after the `Date` object `now`, ascending. A
+ * deadline's optional `lastReminderDate` is the person's last working day.
+ */
 export function planReminders({deadlines, now}) {
   return deadlines
     .filter(deadline => deadline.remindersOn)

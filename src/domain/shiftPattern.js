@@ -1,6 +1,6 @@
-import {getWeekday} from './calendar';
+import {addHours, getWeekday} from './calendar';
 import {compareRecords} from './partitions';
-import {groupEntriesByDate} from './workHours';
+import {doWorkEntriesOverlap, groupEntriesByDate} from './workHours';
 
 export const SHIFT_SAMPLE_DATE_COUNT = 14;
 export const WEEKDAY_SAMPLE_DATE_COUNT = 24;
@@ -52,4 +52,19 @@ export function findFrequentWeekdays(entries) {
   return [...counts.keys()]
     .filter(weekday => counts.get(weekday) * 2 >= highestCount)
     .sort();
+}
+
+/**
+ * Returns the times to prefill for a new entry beside `dayEntries`: the first
+ * of `usualShifts` that is still free, or the two hours after the last entry.
+ */
+export function suggestNextShift(usualShifts, dayEntries) {
+  if (dayEntries.length === 0) {
+    return usualShifts[0] ?? DEFAULT_SHIFT;
+  }
+  const {date, end} = dayEntries.at(-1);
+  const freeShift = usualShifts.find(shift =>
+    dayEntries.every(entry => !doWorkEntriesOverlap(entry, {...shift, date})),
+  );
+  return freeShift ?? {start: end, end: addHours(end, 2), breakMinutes: 0};
 }

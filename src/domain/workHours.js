@@ -45,3 +45,8 @@ export function groupEntriesByDate(entries) {
   }
   return entriesByDate;
 }
+
+/** Returns what one date's `entries` leave of 24 hours, breaks included. */
+export function calculateTimeOffMinutes(entries) {
+  return Math.max(0, MINUTES_PER_DAY - sumWorkMinutes(entries));
+}

@@ -41,9 +41,9 @@ export function createSharedFiles({fileSystem, share}) {
     return path;
   }
 
-  /** Copies the JSON files at `sourcePaths`. */
+  /** Copies those JSON files at `sourcePaths` that can be read. */
   async function copyForSharing(sourcePaths) {
-    const paths = await Promise.all(
+    const results = await Promise.allSettled(
       sourcePaths.map(async sourcePath => {
         // Files from different directories can have the same name.
         const name = sourcePath.split('/').at(-1);
@@ -52,6 +52,10 @@ export function createSharedFiles({fileSystem, share}) {
         return path;
       }),
     );
+    const paths = results.map(result => result.value).filter(Boolean);
+    if (paths.length === 0) {
+      throw new Error(`None of ${sourcePaths.length} files could be copied.`);
+    }
     return {paths, type: 'application/json'};
   }
 

@@ -1,4 +1,4 @@
-import {addDays, getYear} from '@domain/calendar';
+import {addDays, getYear, toLocalDate, toLocalTime} from '@domain/calendar';
 
 const DATE_STYLES = {
   date: {day: 'numeric', month: 'short', year: 'numeric'},
@@ -21,7 +21,7 @@ const DATE_STYLES = {
 
 const TIME_STYLES = {
   time24: {hour: '2-digit', minute: '2-digit', hourCycle: 'h23'},
-  time12: {hour: 'numeric', minute: '2-digit', hour12: true},
+  time12: {hour: 'numeric', minute: '2-digit', hourCycle: 'h12'},
 };
 
 const FIRST_SUNDAY = '1970-01-04';
@@ -88,6 +88,12 @@ export function createDateFormatters({t, localeTag, uses24HourClock}) {
     formatTime,
     formatTimeRange: ({start, end}) =>
       t('format.range', {start: formatTime(start), end: formatTime(end)}),
+    /** Shows the ISO instant `timestamp` in the phone's time zone. */
+    formatTimestamp: timestamp =>
+      t('format.dateTime', {
+        date: formatDate(toLocalDate(timestamp)),
+        time: formatTime(toLocalTime(timestamp)),
+      }),
     /** `weekday` 0 is Sunday. */
     formatWeekday: weekday =>
       formatDate(addDays(FIRST_SUNDAY, weekday), 'weekday'),

@@ -15,13 +15,14 @@ export function createLocalizer(language, systemLocale) {
     localeTag: resolveLocaleTag(language, systemLocale.locales),
     uses24HourClock: systemLocale.uses24HourClock,
   };
+  const dateFormatters = createDateFormatters(context);
   return {
     i18n,
     t: i18n.t,
     language,
     direction: getLanguageDirection(language),
-    ...createDateFormatters(context),
+    ...dateFormatters,
     ...createNumberFormatters(context),
-    ...createRecordFormatters(context),
+    ...createRecordFormatters({...context, ...dateFormatters}),
   };
 }

@@ -28,6 +28,11 @@ export function createNumberFormatters({t, localeTag}) {
   return {
     formatNumber,
     formatDuration,
+    /** Some plural forms omit the number, and with it a minus sign. */
+    formatDayCount: count =>
+      count < 0
+        ? t('units.negativeDays', {count: -count, number: formatNumber(count)})
+        : t('units.days', {count}),
     formatMoney: (amount, currency) =>
       t('format.money', {currency, amount: amountFormatter.format(amount)}),
   };

@@ -3,9 +3,20 @@ export function isolateText(text) {
   return `\u2068${text}\u2069`;
 }
 
-export function createRecordFormatters({t}) {
+export function createRecordFormatters({t, formatDate}) {
+  const formatRole = ({role, roleOther}) => roleOther ?? t(`roles.${role}`);
   return {
-    formatRole: ({role, roleOther}) => roleOther ?? t(`roles.${role}`),
+    formatRole,
+    formatList: items => items.join(t('format.listSeparator')),
+    /** Returns the role and the employment dates, in the date style `style`. */
+    formatEmployment: (staff, style) =>
+      t(staff.endDate ? 'staff.roleAndPeriod' : 'staff.roleSince', {
+        role: staff.roleOther
+          ? isolateText(staff.roleOther)
+          : formatRole(staff),
+        start: formatDate(staff.startDate, style),
+        end: staff.endDate && formatDate(staff.endDate, style),
+      }),
     formatDeadlineLabel: ({label, type}) => label || t(`deadlineTypes.${type}`),
     formatServiceLength({years, months, days}) {
       const parts = [

@@ -1,0 +1,25 @@
+import Row from '@components/layout/Row';
+import SplitRow from '@components/layout/SplitRow';
+import Stack from '@components/layout/Stack';
+import AppText from '@components/text/AppText';
+
+/** The common head of a card: icon or avatar, two lines, and a trailing part. */
+export default function SummaryRow({leading, title, subtitle, trailing}) {
+  return (
+    <Row>
+      {leading}
+      <Stack isFlexible>
+        <SplitRow trailing={trailing}>
+          <AppText variant="heading" isUserText>
+            {title}
+          </AppText>
+          {subtitle && (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </SplitRow>
+      </Stack>
+    </Row>
+  );
+}

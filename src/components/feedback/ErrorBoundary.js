@@ -1,0 +1,14 @@
+import {Component} from 'react';
+
+/** Renders `fallback` after a descendant throws while rendering. */
+export default class ErrorBoundary extends Component {
+  state = {hasError: false};
+
+  static getDerivedStateFromError() {
+    return {hasError: true};
+  }
+
+  render() {
+    return this.state.hasError ? this.props.fallback : this.props.children;
+  }
+}

@@ -1,0 +1,23 @@
+import {countRestDaysUntil} from '@domain/workSummary';
+
+export function formatShift(shift, {t, formatTimeRange}) {
+  const times = formatTimeRange(shift);
+  return shift.breakMinutes > 0
+    ? t('hours.shiftWithBreak', {times, minutes: shift.breakMinutes})
+    : times;
+}
+
+/** The current week counts the days off that have already come. */
+export function formatDaysOff({workedWeek, isCurrent}, today, {t}) {
+  const count = isCurrent
+    ? countRestDaysUntil(workedWeek, today)
+    : workedWeek.restDayCount;
+  const key = count === 0 ? 'noDayOff' : 'daysOff';
+  return t(isCurrent ? `rest.${key}SoFar` : `rest.${key}`, {count});
+}
+
+export function formatRestBefore({restMinutes}, {t, formatDuration}) {
+  return restMinutes === null
+    ? t('rest.firstDay')
+    : t('rest.beforeDay', {duration: formatDuration(restMinutes)});
+}

@@ -1,0 +1,52 @@
+import {useDispatch, useStore} from 'react-redux';
+import {useLocalizer} from '@providers/LocalizationProvider';
+import {useToast} from '@providers/ToastProvider';
+import {selectCalendarDay, selectCalendarWeek} from '@redux/selectors/work';
+import {deleteRecords} from '@redux/thunks/records';
+import {getDailyRestBadge} from './restBadges';
+import {formatRestBefore} from './hoursText';
+
+/**
+ * Returns `showLoggedToast(title, records)`, which reports the worst rest result
+ * of the work entries just added and offers to undo them.
+ */
+export function useLoggedToast() {
+  const localizer = useLocalizer();
+  const {t} = localizer;
+  const store = useStore();
+  const dispatch = useDispatch();
+  const showToast = useToast();
+
+  function describeRest(records) {
+    const state = store.getState();
+    const [{staffId, date}] = records;
+    const days = records.map(
+      record => selectCalendarDay(state, staffId, record.date).workedDay,
+    );
+    const shortDay = days.find(day => day.isShortRest);
+    const {workedWeek} = selectCalendarWeek(state, staffId, date);
+    const warnings = [
+      shortDay && getDailyRestBadge(shortDay, localizer).text,
+      !workedWeek.meetsWeeklyRestMinimum && t('restResults.weeklyShort'),
+    ].filter(Boolean);
+    if (warnings.length > 0) {
+      return {tone: 'warning', message: warnings.join(' · ')};
+    }
+    const isOneDay = days.every(day => day.date === date);
+    return {
+      message: isOneDay
+        ? formatRestBefore(days[0], localizer)
+        : t('restResults.weeklyOk'),
+    };
+  }
+
+  return (title, records) =>
+    showToast({
+      title,
+      ...describeRest(records),
+      action: {
+        label: t('actions.undo'),
+        onPress: () => dispatch(deleteRecords('workEntries', records)),
+      },
+    });
+}

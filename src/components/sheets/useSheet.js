@@ -1,0 +1,26 @@
+import {useCallback, useRef, useState} from 'react';
+
+/**
+ * Controls a Sheet that its parent mounts to open and unmounts in `onClosed`.
+ *
+ * `closeThen(callback)` runs `callback` once the sheet has left the screen. iOS
+ * refuses to present a share sheet or another modal any earlier.
+ */
+export function useSheet(onClosed) {
+  const [isVisible, setIsVisible] = useState(true);
+  const callbackRef = useRef(null);
+
+  const close = useCallback(() => setIsVisible(false), []);
+
+  const closeThen = useCallback(callback => {
+    callbackRef.current = callback;
+    setIsVisible(false);
+  }, []);
+
+  const handleHidden = () => {
+    onClosed();
+    callbackRef.current?.();
+  };
+
+  return {isVisible, close, closeThen, handleHidden};
+}

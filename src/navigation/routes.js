@@ -1,0 +1,16 @@
+export const ROUTES = {
+  tabs: 'Tabs',
+  staff: 'Staff',
+  deadlines: 'Deadlines',
+  reference: 'Reference',
+  settings: 'Settings',
+  staffDetail: 'StaffDetail',
+  staffForm: 'StaffForm',
+  deadlineForm: 'DeadlineForm',
+  workEntryForm: 'WorkEntryForm',
+  leaveForm: 'LeaveForm',
+  noteForm: 'NoteForm',
+  document: 'Document',
+  restore: 'Restore',
+  recovery: 'Recovery',
+};

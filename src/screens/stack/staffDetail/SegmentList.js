@@ -1,0 +1,46 @@
+import {FlatList, StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+import ReadOnlyBanner from '@components/feedback/ReadOnlyBanner';
+import Footer from '@components/layout/Footer';
+import {pageStyles} from '@components/layout/pageStyles';
+import Stack from '@components/layout/Stack';
+import {selectIsAllowed} from '@redux/selectors/staff';
+
+/**
+ * The layout of a segment: `header`, a virtualised list, and pinned `buttons`.
+ * With `staffId`, it says so when that person's records are read-only.
+ */
+export default function SegmentList({
+  staffId,
+  header,
+  emptyState,
+  buttons,
+  ...listProps
+}) {
+  const isReadOnly = useSelector(
+    state =>
+      Boolean(staffId) && !selectIsAllowed(state, 'editRecords', staffId),
+  );
+  const listHeader = (
+    <Stack gap="md">
+      {isReadOnly && <ReadOnlyBanner />}
+      {header}
+    </Stack>
+  );
+
+  return (
+    <>
+      <FlatList
+        initialNumToRender={6}
+        {...listProps}
+        ListHeaderComponent={header || isReadOnly ? listHeader : null}
+        ListEmptyComponent={<Stack style={styles.empty}>{emptyState}</Stack>}
+        style={pageStyles.fill}
+        contentContainerStyle={pageStyles.content}
+      />
+      <Footer>{buttons}</Footer>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({empty: {flexGrow: 1}});
