@@ -133,7 +133,10 @@ module.exports = {
     {files: ['App.js'], rules: createImportRule([], INJECTED_LIBRARIES)},
     ...layerOverrides,
     {files: TEST_FILES, env: {jest: true, node: true}},
-    {files: ['dev/**', 'tests/browser/**'], env: {browser: true, node: true}},
+    {
+      files: ['dev/**', 'tests/browser/**', 'tests/screenshots/**'],
+      env: {browser: true, node: true},
+    },
     {
       files: ['.*.js', '*.config.js', 'benchmarks/**', 'scripts/**'],
       env: {node: true},

@@ -1,5 +1,5 @@
 // The simulated phone's state apart from its files, kept across reloads.
-const STORAGE_KEY = 'sijil-preview-phone';
+export const PHONE_STATE_KEY = 'sijil-preview-phone';
 const INITIAL_STATE = {
   entitlement: 'free',
   connection: 'online',
@@ -12,14 +12,17 @@ const INITIAL_STATE = {
 };
 
 export function readPhoneState() {
-  return {...INITIAL_STATE, ...JSON.parse(localStorage.getItem(STORAGE_KEY))};
+  return {
+    ...INITIAL_STATE,
+    ...JSON.parse(localStorage.getItem(PHONE_STATE_KEY)),
+  };
 }
 
 export function updatePhoneState(changes) {
   const state = {...readPhoneState(), ...changes};
-  localStorage.setItem(STORAGE_KEY, JSON.stringify(state));
+  localStorage.setItem(PHONE_STATE_KEY, JSON.stringify(state));
 }
 
 export function clearPhoneState() {
-  localStorage.removeItem(STORAGE_KEY);
+  localStorage.removeItem(PHONE_STATE_KEY);
 }

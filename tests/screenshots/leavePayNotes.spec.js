@@ -1,0 +1,77 @@
+import {
+  defineScene,
+  loadHousehold,
+  loadNewcomer,
+  openSegment,
+  setLapsed,
+} from './scenes';
+
+async function openMaria(app, segment, changeLedger) {
+  await loadHousehold(app, changeLedger);
+  await openSegment(app, 'Maria Santos', segment);
+}
+
+async function openNewcomer(app, segment, options) {
+  await loadNewcomer(app, options);
+  await openSegment(app, 'Maria Santos', segment);
+}
+
+async function enterLeaveAcrossAnniversary(app) {
+  await openMaria(app, 'leave');
+  await app.press(app.t('leave.add'));
+  await app.pick(app.t('fields.firstDay'), '2027-06-20');
+  await app.pick(app.t('fields.lastDay'), '2027-07-19');
+}
+
+defineScene('leave-current-year @main', app => openMaria(app, 'leave'));
+defineScene('leave-empty', app => openNewcomer(app, 'leave'));
+
+defineScene('leave-past-year', async app => {
+  await openMaria(app, 'leave');
+  await app.press(app.t('periods.previous.year'));
+});
+
+defineScene('leave-negative', app =>
+  openMaria(app, 'leave', ({staff}) => {
+    staff[0].annualEntitlementDays = 2;
+  }),
+);
+
+defineScene('leave-form @main', enterLeaveAcrossAnniversary);
+
+defineScene('leave-across-anniversary', async app => {
+  await enterLeaveAcrossAnniversary(app);
+  await app.press(app.t('actions.save'));
+});
+
+defineScene('pay-month @main', app => openMaria(app, 'pay'));
+defineScene('pay-rate-not-set', app =>
+  openNewcomer(app, 'pay', {state: 'pro', rate: null}),
+);
+
+defineScene('pay-custom-range', async app => {
+  await openMaria(app, 'pay');
+  await app.press(app.t('pay.periods.custom'));
+  await app.pick(app.t('fields.firstDay'), '2027-01-25');
+  await app.pick(app.t('fields.lastDay'), '2027-02-24');
+});
+
+defineScene('pay-hourly', async app => {
+  await loadHousehold(app);
+  await openSegment(app, 'Ravi Kumar', 'pay');
+});
+
+defineScene('pay-locked', async app => {
+  await openNewcomer(app, 'pay');
+  await app.press(app.t('actions.close'));
+});
+
+defineScene('notes-list @main', app => openMaria(app, 'notes'));
+defineScene('notes-empty', app => openNewcomer(app, 'notes', {state: 'pro'}));
+defineScene('notes-read-only', app => openMaria(app, 'notes', setLapsed));
+defineScene('notes-locked', app => openNewcomer(app, 'notes'));
+
+defineScene('notes-form', async app => {
+  await openMaria(app, 'notes');
+  await app.press(app.t('notes.edit'));
+});
