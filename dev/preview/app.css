@@ -35,3 +35,8 @@ html[dir='rtl'] [style*='text-align: left'] {
 select {
   outline: none;
 }
+
+/* A phone keeps a switch's thumbColor when it is on. The renderer turns it teal. */
+[style*='background-color: rgb(0, 150, 136)'] {
+  background-color: white !important;
+}

@@ -4,6 +4,7 @@ export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24};
 export const RADII = {badge: 6, control: 12, card: 16, sheet: 24, pill: 999};
 export const GUTTER = SPACING.lg;
 export const MIN_TOUCH_SIZE = 44;
+export const HEADER_HEIGHT = 52;
 export const ANIMATION_DURATION_MS = 220;
 
 export const TYPE_SCALE = {

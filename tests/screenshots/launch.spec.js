@@ -21,7 +21,9 @@ defineScene('launch-splash', async app => {
   // The app waits on its splash screen while the file system does not answer.
   await app.page.addInitScript(() =>
     Object.defineProperty(window, 'preview', {
-      set: controls => controls.fakes.fileSystem.stopAtCall(0),
+      set(controls) {
+        controls.fakes.fileSystem.stopAtCall(0);
+      },
     }),
   );
   await app.page.reload();

@@ -38,7 +38,8 @@ export default function Button({
       style={[
         styles.button,
         styles[variant],
-        isDisabled && variant !== 'text' && styles.disabled,
+        isDisabled &&
+          (variant === 'text' ? styles.disabledText : styles.disabled),
         style,
       ]}>
       {isBusy && <ActivityIndicator color={colors[contentColor]} />}
@@ -69,5 +70,6 @@ const useStyles = createThemedStyles(({colors}) => ({
   danger: {minHeight: 48, backgroundColor: colors.dangerFill},
   inset: {backgroundColor: colors.background},
   text: {paddingHorizontal: 0},
+  disabledText: {opacity: 0.55},
   disabled: {backgroundColor: colors.neutralBackground, borderWidth: 0},
 }));

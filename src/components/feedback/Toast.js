@@ -8,7 +8,7 @@ import IconCircle from '@components/cards/IconCircle';
 import SplitRow from '@components/layout/SplitRow';
 import Stack from '@components/layout/Stack';
 import AppText from '@components/text/AppText';
-import {RADII, SPACING} from '@constants/theme';
+import {HEADER_HEIGHT, RADII, SPACING} from '@constants/theme';
 import {useLocalizer} from '@providers/LocalizationProvider';
 import {createThemedStyles, useTheme} from '@providers/ThemeProvider';
 
@@ -32,7 +32,8 @@ export default function Toast({
   const styles = useStyles();
   const {t} = useLocalizer();
   const {animationDuration} = useTheme();
-  const top = useSafeAreaInsets().top + SPACING.xs;
+  // Below the header, so that Back stays within reach.
+  const top = useSafeAreaInsets().top + HEADER_HEIGHT;
 
   useEffect(() => {
     const announcement = [title, message].filter(Boolean).join('\n');

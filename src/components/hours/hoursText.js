@@ -1,7 +1,11 @@
+import {isOvernight} from '@domain/workHours';
 import {countRestDaysUntil} from '@domain/workSummary';
 
 export function formatShift(shift, {t, formatTimeRange}) {
-  const times = formatTimeRange(shift);
+  const timeRange = formatTimeRange(shift);
+  const times = isOvernight(shift)
+    ? t('hours.overnightTimes', {times: timeRange})
+    : timeRange;
   return shift.breakMinutes > 0
     ? t('hours.shiftWithBreak', {times, minutes: shift.breakMinutes})
     : times;

@@ -1,8 +1,9 @@
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import Chip from '@components/buttons/Chip';
 import {SPACING} from '@constants/theme';
+import {createThemedStyles} from '@providers/ThemeProvider';
 
-/** `options` are `{value, title}`. `fillsWidth` stretches the chips. */
+/** `options` are `{value, title}`. `fillsWidth` gives them equal widths. */
 export default function ChipGroup({
   label,
   options,
@@ -10,6 +11,7 @@ export default function ChipGroup({
   onChange,
   fillsWidth = true,
 }) {
+  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => (
@@ -25,7 +27,11 @@ export default function ChipGroup({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({fontScale}) => ({
   group: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
-  stretched: {flexGrow: 1},
-});
+  stretched: {
+    flexGrow: 1,
+    flexBasis: 84 * fontScale,
+    paddingHorizontal: SPACING.sm,
+  },
+}));

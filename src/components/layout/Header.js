@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import IconButton from '@components/buttons/IconButton';
 import AppText from '@components/text/AppText';
-import {GUTTER, SPACING} from '@constants/theme';
+import {GUTTER, HEADER_HEIGHT, SPACING} from '@constants/theme';
 import {useLocalizer} from '@providers/LocalizationProvider';
 
 /** `children` are the trailing icon buttons. */
@@ -31,7 +31,7 @@ export default function Header({title, onBack, children}) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 52,
+    minHeight: HEADER_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     paddingEnd: SPACING.xs,

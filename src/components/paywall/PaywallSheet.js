@@ -46,6 +46,9 @@ export default function PaywallSheet({reason, onUnlocked, onClosed}) {
   const hasLoadFailed = status === 'timeout' || status === 'unavailable';
   const shownOutcome = outcome ?? (hasLoadFailed ? status : null);
 
+  const subscribeKey =
+    outcome === 'timeout' ? 'actions.retry' : 'paywall.subscribe';
+
   async function sendRequest(name, thunk) {
     setOutcome(null);
     setActiveRequest(name);
@@ -79,7 +82,8 @@ export default function PaywallSheet({reason, onUnlocked, onClosed}) {
     <Sheet
       sheet={sheet}
       title={t('paywall.title')}
-      leading={<IconCircle icon="star-four-points" size={44} />}>
+      titleVariant="statistic"
+      leading={<IconCircle icon="star-four-points" size={52} />}>
       <AppText color="textSecondary">{t(`paywall.reasons.${reason}`)}</AppText>
       <ProFeatureList />
       <View role="radiogroup">
@@ -111,7 +115,7 @@ export default function PaywallSheet({reason, onUnlocked, onClosed}) {
             title={t(
               activeRequest === 'purchase'
                 ? 'paywall.purchasing'
-                : 'paywall.subscribe',
+                : subscribeKey,
             )}
             isBusy={activeRequest === 'purchase'}
             isDisabled={status === 'loading' || activeRequest === 'restore'}

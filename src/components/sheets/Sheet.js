@@ -27,7 +27,14 @@ function moveAccessibilityFocus(elementRef) {
 }
 
 /** `sheet` comes from useSheet. `footer` stays in view below the content. */
-export default function Sheet({sheet, title, leading, footer, children}) {
+export default function Sheet({
+  sheet,
+  title,
+  titleVariant = 'title',
+  leading,
+  footer,
+  children,
+}) {
   const styles = useStyles();
   const {t} = useLocalizer();
   const {animationDuration, colors} = useTheme();
@@ -82,7 +89,7 @@ export default function Sheet({sheet, title, leading, footer, children}) {
             {leading}
             <AppText
               ref={titleRef}
-              variant="title"
+              variant={titleVariant}
               role="heading"
               style={styles.title}>
               {title}

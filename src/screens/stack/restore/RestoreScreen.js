@@ -12,13 +12,12 @@ import {selectLedger} from '@redux/selectors/records';
 import {selectIsLedgerOpen} from '@redux/selectors/session';
 import {applyLayoutDirection} from '@redux/thunks/language';
 import {replaceRecords} from '@redux/thunks/transfer';
-import {formatRestoreError} from './restoreErrors';
+import ErrorLocation from './ErrorLocation';
 import RestorePreview from './RestorePreview';
 
 /** `step.name` is `choose`, `checking`, `error`, `preview` or `done`. */
 export default function RestoreScreen({navigation}) {
-  const localizer = useLocalizer();
-  const {t} = localizer;
+  const {t} = useLocalizer();
   const dispatch = useDispatch();
   const store = useStore();
   const showToast = useToast();
@@ -104,7 +103,8 @@ export default function RestoreScreen({navigation}) {
           icon="file-alert-outline"
           tone="danger"
           title={t('restore.failed')}
-          message={formatRestoreError(step.error, localizer)}>
+          message={t(`restore.errors.${step.error.code ?? 'unreadable'}`)}>
+          <ErrorLocation details={step.error.details} />
           {chooseButton}
         </MessageScreen>
       );

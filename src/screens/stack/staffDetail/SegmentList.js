@@ -8,10 +8,11 @@ import {selectIsAllowed} from '@redux/selectors/staff';
 
 /**
  * The layout of a segment: `header`, a virtualised list, and pinned `buttons`.
- * With `staffId`, it says so when that person's records are read-only.
+ * With `staffId`, a read-only notice takes the place of `banner` when needed.
  */
 export default function SegmentList({
   staffId,
+  banner,
   header,
   emptyState,
   buttons,
@@ -23,7 +24,7 @@ export default function SegmentList({
   );
   const listHeader = (
     <Stack gap="md">
-      {isReadOnly && <ReadOnlyBanner />}
+      {isReadOnly ? <ReadOnlyBanner /> : banner}
       {header}
     </Stack>
   );
@@ -33,7 +34,7 @@ export default function SegmentList({
       <FlatList
         initialNumToRender={6}
         {...listProps}
-        ListHeaderComponent={header || isReadOnly ? listHeader : null}
+        ListHeaderComponent={isReadOnly || banner || header ? listHeader : null}
         ListEmptyComponent={<Stack style={styles.empty}>{emptyState}</Stack>}
         style={pageStyles.fill}
         contentContainerStyle={pageStyles.content}

@@ -44,9 +44,13 @@ function ReminderStatus({deadline, staff}) {
 export default function DeadlineCard({deadline, staff, onEdit, onRenew}) {
   const {t, formatDate, formatList} = useLocalizer();
   const today = useSelector(selectToday);
-  const {label, icon, badge} = useDeadlineAppearance(deadline, staff);
+
   const isCurrentStaff = !isFormerStaff(staff, today);
   const isExpired = deadline.expiryDate < today;
+  // The subtitle already says that it has expired.
+  const {label, icon, badge} = useDeadlineAppearance(deadline, staff, {
+    isBrief: isExpired,
+  });
   const expiry = t(isExpired ? 'deadlines.expiredOn' : 'deadlines.expiresOn', {
     date: formatDate(deadline.expiryDate),
   });

@@ -42,7 +42,7 @@ export default function DeadlinesSegment({staff}) {
         staffId={staff.id}
         data={deadlines}
         renderItem={renderDeadline}
-        header={showsReminderBanner && <ReminderBanner />}
+        banner={showsReminderBanner && <ReminderBanner />}
         emptyState={
           <EmptyState
             icon="calendar-clock-outline"

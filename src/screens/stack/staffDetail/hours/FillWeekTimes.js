@@ -23,11 +23,12 @@ export default function FillWeekTimes({shifts, onChange}) {
 
   if (isEditing) {
     return shifts.map((shift, index) => (
-      <ShiftFields
-        key={index}
-        shift={shift}
-        onChange={changes => changeShift(index, changes)}
-      />
+      <Card key={index} variant="outlined">
+        <ShiftFields
+          shift={shift}
+          onChange={changes => changeShift(index, changes)}
+        />
+      </Card>
     ));
   }
   return (

@@ -10,22 +10,16 @@ import {getRemainingFraction} from '@domain/leaveBalance';
 import {useLocalizer} from '@providers/LocalizationProvider';
 import {createThemedStyles} from '@providers/ThemeProvider';
 
-function getCaptionKey({annualRemainingDays, yearEndDate}, today) {
-  if (annualRemainingDays < 0) {
-    return 'leave.daysOver';
-  }
-  return yearEndDate < today ? 'leave.daysUnused' : 'leave.daysLeft';
-}
-
 export default function BalanceCard({staff, balance, today}) {
   const styles = useStyles();
   const {t, formatDate, formatDayCount, formatNumber} = useLocalizer();
   const remainingDays = balance.annualRemainingDays;
   const isNegative = remainingDays < 0;
   const renewalDate = addDays(balance.yearEndDate, 1);
-  const caption = t(getCaptionKey(balance, today), {
-    count: Math.abs(remainingDays),
-  });
+  const caption =
+    balance.yearEndDate < today && !isNegative
+      ? t('leave.unused')
+      : t('leave.daysLeft', {count: Math.abs(remainingDays)});
 
   return (
     <Card style={styles.card}>

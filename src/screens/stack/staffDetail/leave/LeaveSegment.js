@@ -5,6 +5,7 @@ import Card from '@components/cards/Card';
 import IconCircle from '@components/cards/IconCircle';
 import SummaryRow from '@components/cards/SummaryRow';
 import PeriodSwitcher from '@components/inputs/PeriodSwitcher';
+import Row from '@components/layout/Row';
 import SectionHeader from '@components/layout/SectionHeader';
 import AppText from '@components/text/AppText';
 import {LEAVE_APPEARANCE} from '@constants/leaveAppearance';
@@ -84,7 +85,14 @@ export default function LeaveSegment({staff}) {
       data={entries}
       renderItem={renderEntry}
       header={header}
-      emptyState={<AppText color="textSecondary">{t('leave.empty')}</AppText>}
+      emptyState={
+        <Card>
+          <Row>
+            <IconCircle icon="calendar-plus" tone="neutral" />
+            <AppText color="textSecondary">{t('leave.empty')}</AppText>
+          </Row>
+        </Card>
+      }
       buttons={<Button icon="plus" title={t('leave.add')} onPress={openForm} />}
     />
   );

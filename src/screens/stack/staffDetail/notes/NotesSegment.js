@@ -35,7 +35,7 @@ export default function NotesSegment({staff}) {
     <SegmentList
       data={notes}
       renderItem={renderNote}
-      header={
+      banner={
         !canWrite && (
           <Banner icon="lock-outline" message={t('notes.readOnly')} />
         )
