@@ -1,25 +1,28 @@
+import {createDeadline} from '../../tests/support/factories';
 import {addDays, toLocalInstant} from './calendar';
 import {listReminderDates, planReminders} from './reminders';
 
 const NOW = toLocalInstant('2027-01-10', '12:00');
 
-function createDeadline(overrides) {
-  return {
-    id: 'visa',
+function createRemindedDeadline(overrides) {
+  return createDeadline({
     expiryDate: '2027-04-10',
     remindersOn: true,
     ...overrides,
-  };
+  });
 }
 
 function listOffsets(expiryDate, now) {
-  const deadlines = [createDeadline({expiryDate})];
+  const deadlines = [createRemindedDeadline({expiryDate})];
   return planReminders({deadlines, now}).map(({offsetDays}) => offsetDays);
 }
 
 describe('planReminders', () => {
   test('plans 09:00 local time 60, 30 and 7 days before the expiry', () => {
-    const plan = planReminders({deadlines: [createDeadline()], now: NOW});
+    const plan = planReminders({
+      deadlines: [createRemindedDeadline()],
+      now: NOW,
+    });
 
     expect(plan.map(({timestamp}) => new Date(timestamp))).toEqual([
       new Date(2027, 1, 9, 9),
@@ -42,23 +45,41 @@ describe('planReminders', () => {
   });
 
   test('ignores a deadline with reminders off', () => {
-    const deadlines = [createDeadline({remindersOn: false})];
+    const deadlines = [createRemindedDeadline({remindersOn: false})];
 
     expect(planReminders({deadlines, now: NOW})).toEqual([]);
   });
 
+  test.each([
+    [null, [60, 30, 7]],
+    ['2027-04-03', [60, 30, 7]],
+    ['2027-04-02', [60, 30]],
+    ['2027-02-09', [60]],
+    ['2027-02-08', []],
+  ])(
+    'with lastReminderDate %s plans offsets %j',
+    (lastReminderDate, expectedOffsets) => {
+      const deadlines = [createRemindedDeadline({lastReminderDate})];
+
+      const plan = planReminders({deadlines, now: NOW});
+
+      expect(plan.map(({offsetDays}) => offsetDays)).toEqual(expectedOffsets);
+    },
+  );
+
   test('keeps the ids when the expiry date changes', () => {
     const listIds = expiryDate =>
-      planReminders({deadlines: [createDeadline({expiryDate})], now: NOW}).map(
-        ({id}) => id,
-      );
+      planReminders({
+        deadlines: [createRemindedDeadline({expiryDate})],
+        now: NOW,
+      }).map(({id}) => id);
 
     expect(listIds('2029-04-10')).toEqual(listIds('2027-04-10'));
   });
 
   test('keeps the 50 soonest reminders, ascending', () => {
     const deadlines = Array.from({length: 55}, (_, index) =>
-      createDeadline({
+      createRemindedDeadline({
         id: `deadline${index}`,
         expiryDate: addDays('2027-04-10', index * 100),
       }),

@@ -28,20 +28,23 @@ const isBlank = value =>
   typeof value === 'string' && normalizeTypedText(value) === '';
 
 function createTextField(max, blankValue = null) {
-  return yup
-    .string()
-    .typeError('invalid')
-    .trim()
-    .transform(text => (isBlank(text) ? blankValue : text))
-    .nullable()
-    .default(blankValue)
-    .test({
-      name: 'tooLong',
-      message: 'tooLong',
-      params: {max},
-      // Counts code points, so that an emoji is one character.
-      test: text => !text || text.length <= max || [...text].length <= max,
-    });
+  return (
+    yup
+      .string()
+      .typeError('invalid')
+      // yup's own trim() throws on an array or an object.
+      .transform(text => (typeof text === 'string' ? text.trim() : text))
+      .transform(text => (isBlank(text) ? blankValue : text))
+      .nullable()
+      .default(blankValue)
+      .test({
+        name: 'tooLong',
+        message: 'tooLong',
+        params: {max},
+        // Counts code points, so that an emoji is one character.
+        test: text => !text || text.length <= max || [...text].length <= max,
+      })
+  );
 }
 
 function createNumberField({max, isInteger}, blankValue = null) {
@@ -72,14 +75,17 @@ function createChoiceField(choices) {
   return yup.mixed().required('choiceRequired').oneOf(choices, 'invalid');
 }
 
-export const dateField = yup
+const dateField = yup
   .mixed()
+  .transform(date => (isBlank(date) ? null : date))
+  .default(null)
   .required('dateRequired')
   .test(
     'date',
     'invalidDate',
     date =>
-      !date || (isValidDate(date) && date >= MIN_DATE && date <= MAX_DATE),
+      date === null ||
+      (isValidDate(date) && date >= MIN_DATE && date <= MAX_DATE),
   );
 
 const endDateField = dateField.test(
@@ -89,7 +95,10 @@ const endDateField = dateField.test(
     !endDate || !parent.startDate || endDate >= parent.startDate,
 );
 
-const timeField = yup.mixed().test('time', 'invalidTime', isValidTime);
+const timeField = yup
+  .mixed()
+  .required('invalidTime')
+  .test('time', 'invalidTime', isValidTime);
 
 export const staffSchema = yup.object({
   name: createTextField(MAX_NAME_LENGTH).required('nameRequired'),
@@ -100,7 +109,7 @@ export const staffSchema = yup.object({
     otherwise: field => field.transform(() => null),
   }),
   startDate: dateField,
-  endDate: endDateField.notRequired().default(null),
+  endDate: endDateField.notRequired(),
   payType: createChoiceField(PAY_TYPES),
   rate: createNumberField({max: MAX_RATE, isInteger: false}),
   currency: yup
@@ -158,11 +167,6 @@ export const leaveEntrySchema = yup.object({
 export const evaluationNoteSchema = yup.object({
   date: dateField,
   text: createTextField(MAX_EVALUATION_LENGTH).required('noteRequired'),
-});
-
-export const dateRangeSchema = yup.object({
-  startDate: dateField,
-  endDate: endDateField,
 });
 
 export function createReferenceValueSchema(key) {

@@ -1,9 +1,14 @@
 import {addHours, getWeekday} from './calendar';
 import {compareRecords} from './partitions';
-import {doWorkEntriesOverlap, groupEntriesByDate} from './workHours';
+import {
+  doWorkEntriesOverlap,
+  groupEntriesByDate,
+  isOvernight,
+} from './workHours';
 
 export const SHIFT_SAMPLE_DATE_COUNT = 14;
 export const WEEKDAY_SAMPLE_DATE_COUNT = 24;
+const EXTRA_SHIFT_HOURS = 2;
 
 /** Offered for a person with no history. */
 export const DEFAULT_SHIFT = {start: '08:00', end: '17:00', breakMinutes: 60};
@@ -19,7 +24,7 @@ function countOccurrences(keys) {
   return counts;
 }
 
-export function getShift({start, end, breakMinutes}) {
+function getShift({start, end, breakMinutes}) {
   return {start, end, breakMinutes};
 }
 
@@ -54,17 +59,28 @@ export function findFrequentWeekdays(entries) {
     .sort();
 }
 
+/** Returns a shift that adjoins `dayEntries` and starts on their date. */
+function createAdjacentShift(dayEntries) {
+  const {start} = dayEntries[0];
+  const {end} = dayEntries.at(-1);
+  // The time after an overnight entry belongs to the next date.
+  return isOvernight(dayEntries.at(-1))
+    ? {start: addHours(start, -EXTRA_SHIFT_HOURS), end: start, breakMinutes: 0}
+    : {start: end, end: addHours(end, EXTRA_SHIFT_HOURS), breakMinutes: 0};
+}
+
 /**
- * Returns the times to prefill for a new entry beside `dayEntries`: the first
- * of `usualShifts` that is still free, or the two hours after the last entry.
+ * Returns the times to prefill for a new entry beside `dayEntries`, which are in
+ * start order: the first of `usualShifts` that is still free, or else two
+ * adjacent hours.
  */
 export function suggestNextShift(usualShifts, dayEntries) {
   if (dayEntries.length === 0) {
     return usualShifts[0] ?? DEFAULT_SHIFT;
   }
-  const {date, end} = dayEntries.at(-1);
+  const {date} = dayEntries[0];
   const freeShift = usualShifts.find(shift =>
     dayEntries.every(entry => !doWorkEntriesOverlap(entry, {...shift, date})),
   );
-  return freeShift ?? {start: end, end: addHours(end, 2), breakMinutes: 0};
+  return freeShift ?? createAdjacentShift(dayEntries);
 }

@@ -1,4 +1,6 @@
 // Lays worked days out on whole weeks, beside leave and the employment dates.
+//
+// `workLog` is `{staff, partitionsByYear, leaveEntries, restRules, today}`.
 import {MAX_DATE} from '@constants/limits';
 import {
   addDays,
@@ -27,25 +29,26 @@ function getDayStatus(date, workedDay, {staff, leaveEntries, today}) {
   return date > today ? 'future' : 'off';
 }
 
+function createCalendarDay(date, workedDays, workLog) {
+  const workedDay = workedDays.find(day => day.date === date) ?? null;
+  return {date, status: getDayStatus(date, workedDay, workLog), workedDay};
+}
+
 /**
- * Returns the week of `date` as its range, `workedWeek` (null with no entry) and
- * seven `days` of `{date, status, workedDay}`.
- *
- * `workLog` is `{staff, partitionsByYear, leaveEntries, restRules, today}`.
+ * Returns the week of `date` as its range, `isCurrent`, `workedWeek` (null with
+ * no entry) and seven `days` of `{date, status, workedDay}`.
  */
 export function getCalendarWeek(workLog, date) {
   const {partitionsByYear, restRules, today} = workLog;
   const range = getWeekRange(date, restRules.weekStartDay);
-  const {days, weeks} = summarizeWork(partitionsByYear, range, restRules);
+  const summary = summarizeWork(partitionsByYear, range, restRules);
   return {
     ...range,
     isCurrent: isInRange(today, range),
-    workedWeek: weeks[0] ?? null,
-    days: listDates(range).map(dayDate => {
-      const workedDay = days.find(day => day.date === dayDate) ?? null;
-      const status = getDayStatus(dayDate, workedDay, workLog);
-      return {date: dayDate, status, workedDay};
-    }),
+    workedWeek: summary.weeks[0] ?? null,
+    days: listDates(range).map(dayDate =>
+      createCalendarDay(dayDate, summary.days, workLog),
+    ),
   };
 }
 
