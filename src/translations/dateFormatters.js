@@ -22,6 +22,8 @@ const DATE_STYLES = {
 const TIME_STYLES = {
   time24: {hour: '2-digit', minute: '2-digit', hourCycle: 'h23'},
   time12: {hour: 'numeric', minute: '2-digit', hourCycle: 'h12'},
+  // Japanese counts from 0: half past noon is 午後0:30.
+  time12FromZero: {hour: 'numeric', minute: '2-digit', hourCycle: 'h11'},
 };
 
 const FIRST_SUNDAY = '1970-01-04';
@@ -29,6 +31,7 @@ const FIRST_SUNDAY = '1970-01-04';
 export function createDateFormatters({t, localeTag, uses24HourClock}) {
   // Constructing an Intl formatter is slow, so each style is built once.
   const intlFormatters = new Map();
+  const isJapanese = localeTag.startsWith('ja');
 
   function formatWallClock(date, time, style) {
     if (!intlFormatters.has(style)) {
@@ -52,7 +55,8 @@ export function createDateFormatters({t, localeTag, uses24HourClock}) {
   }
 
   function formatTime(time) {
-    const style = uses24HourClock ? 'time24' : 'time12';
+    const twelveHourStyle = isJapanese ? 'time12FromZero' : 'time12';
+    const style = uses24HourClock ? 'time24' : twelveHourStyle;
     return formatWallClock(FIRST_SUNDAY, time, style);
   }
 
@@ -63,7 +67,7 @@ export function createDateFormatters({t, localeTag, uses24HourClock}) {
     }
     const isSameMonth = startDate.slice(0, 7) === endDate.slice(0, 7);
     const shortStyle = isSameMonth ? 'day' : 'dayMonth';
-    if (localeTag.startsWith('ja')) {
+    if (isJapanese) {
       return [style, shortStyle];
     }
     const isDayFirst = /^\d/.test(formatDate(startDate, 'dayMonth'));

@@ -18,12 +18,14 @@ export function resolveLanguage(languageSetting, systemLocales) {
 
 /** Returns the locale tag that formats dates and numbers in `language`. */
 export function resolveLocaleTag(language, systemLocales) {
-  const countryCode = systemLocales.find(
+  const englishCountryCode = systemLocales.find(
     locale => locale.languageCode === 'en',
   )?.countryCode;
-  // Older Android versions lack en-AE and would put the month first.
-  return language === 'en' && countryCode && countryCode !== 'AE'
-    ? `en-${countryCode}`
+  // The UAE puts the day first. Older Android versions lack en-AE, and an Arabic
+  // phone there often lists en-US second.
+  const isInUae = systemLocales.some(locale => locale.countryCode === 'AE');
+  return language === 'en' && englishCountryCode && !isInUae
+    ? `en-${englishCountryCode}`
     : DEFAULT_LOCALE_TAGS[language];
 }
 
