@@ -8,6 +8,9 @@ const {dependencies, version} = require('../package.json');
 const PROJECT_DIRECTORY = path.join(__dirname, '..');
 const CODEGEN_DIRECTORY = 'build/codegen';
 const PLATFORMS = ['android', 'ios'];
+const LANGUAGES = ['ar', 'en', 'ja'];
+// The days left on a ten-year passport have four digits.
+const MAX_PLURAL_COUNT = 9999;
 
 function readText(filePath) {
   return fs.readFileSync(filePath, 'utf8');
@@ -84,13 +87,35 @@ function checkPatches() {
     !readText(providersPath).includes('RNDatePicker'),
     `${providersPath} maps RNDatePicker, which is not an RCTModuleProvider.`,
   );
+  // A wheel can stop turning after its view is recycled, which resets the emitter.
+  assertFileContains(
+    'node_modules/react-native-date-picker/ios/RNDatePicker.mm',
+    'if (!_eventEmitter)',
+  );
   const pdfModulePath =
     'node_modules/react-native-html-to-pdf/android/src/main/java/com/htmltopdf/HtmlToPdfModule.kt';
   assert.ok(
     !/Log\..*\$(options|htmlString)/.test(readText(pdfModulePath)),
     `${pdfModulePath} logs the report's HTML.`,
   );
-  console.log('Both library patches are in effect.');
+  console.log('The native library patches are in effect.');
+}
+
+// Hermes uses the polyfill. Jest and the preview have Intl.PluralRules built in.
+function checkPluralRulesPolyfill() {
+  const PolyfillRules = require('intl-pluralrules/plural-rules');
+  for (const language of LANGUAGES) {
+    const polyfillRules = new PolyfillRules(language);
+    const builtInRules = new Intl.PluralRules(language);
+    for (let count = 0; count <= MAX_PLURAL_COUNT; count += 1) {
+      assert.equal(
+        polyfillRules.select(count),
+        builtInRules.select(count),
+        `intl-pluralrules selects the wrong ${language} form for count ${count}.`,
+      );
+    }
+  }
+  console.log('The plural rules polyfill agrees with Intl.PluralRules.');
 }
 
 // Android needs no list: Gradle copies the whole directory.
@@ -121,5 +146,6 @@ const nativeLibraryNames = Object.keys(dependencies).filter(isNativeLibrary);
 checkAutolinking(nativeLibraryNames);
 checkCodegen(nativeLibraryNames);
 checkPatches();
+checkPluralRulesPolyfill();
 checkFonts();
 checkVersions();
