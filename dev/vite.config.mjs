@@ -60,7 +60,7 @@ export default defineConfig(({command}) => ({
     chunkSizeWarningLimit: 4000,
     rolldownOptions: {
       // 'use client' in the libraries has no meaning outside a server render.
-      checks: {moduleLevelDirective: false},
+      checks: {moduleLevelDirective: false, bundlerTimings: false},
       input: ['index.html', 'app.html'].map(name =>
         path.join(PREVIEW_DIRECTORY, name),
       ),

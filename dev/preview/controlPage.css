@@ -15,6 +15,7 @@ body {
 }
 
 iframe {
+  flex: none;
   border: 8px solid #23272e;
   border-radius: 48px;
   background: Canvas;

@@ -13,22 +13,22 @@ function getMaxFontScale(element) {
   const fiberKey = Object.keys(element).find(key =>
     key.startsWith('__reactFiber'),
   );
-  const fibers = [
-    element[fiberKey]?.return,
-    element[fiberKey]?.return?.return,
-    element[fiberKey]?.return?.return?.return,
-  ];
-  return (
-    fibers
-      .map(fiber => fiber?.memoizedProps?.maxFontSizeMultiplier)
-      .find(Boolean) ?? Infinity
-  );
+  let fiber = element[fiberKey]?.return;
+  // The components between this element and its parent element made it.
+  while (fiber && typeof fiber.type !== 'string') {
+    if (fiber.memoizedProps?.maxFontSizeMultiplier) {
+      return fiber.memoizedProps.maxFontSizeMultiplier;
+    }
+    fiber = fiber.return;
+  }
+  return Infinity;
 }
 
 function measureText(element) {
   const {fontFamily, fontSize, lineHeight} = getComputedStyle(element);
   const isInherited =
     element.tagName === 'SPAN' &&
+    !element.style.fontSize &&
     fontSize === getComputedStyle(element.parentElement).fontSize;
   const isScalable =
     !isInherited &&

@@ -20,7 +20,6 @@ const DATE_STYLES = {
 };
 
 const TIME_STYLES = {
-  time24: {hour: '2-digit', minute: '2-digit', hourCycle: 'h23'},
   time12: {hour: 'numeric', minute: '2-digit', hourCycle: 'h12'},
   // Japanese counts from 0: half past noon is 午後0:30.
   time12FromZero: {hour: 'numeric', minute: '2-digit', hourCycle: 'h11'},
@@ -55,9 +54,9 @@ export function createDateFormatters({t, localeTag, uses24HourClock}) {
   }
 
   function formatTime(time) {
-    const twelveHourStyle = isJapanese ? 'time12FromZero' : 'time12';
-    const style = uses24HourClock ? 'time24' : twelveHourStyle;
-    return formatWallClock(FIRST_SUNDAY, time, style);
+    const style = isJapanese ? 'time12FromZero' : 'time12';
+    // A stored time is already in 24-hour form. Hermes can print 00:30 as 24:30.
+    return uses24HourClock ? time : formatWallClock(FIRST_SUNDAY, time, style);
   }
 
   /** Returns the styles of both ends, which share their month or year. */

@@ -17,8 +17,8 @@ export function createLocalizer(language, systemLocale) {
   };
   const dateFormatters = createDateFormatters(context);
   return {
+    ...context,
     i18n,
-    t: i18n.t,
     language,
     direction: getLanguageDirection(language),
     ...dateFormatters,

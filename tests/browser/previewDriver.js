@@ -118,30 +118,39 @@ function createPreviewDriver(page, language) {
   };
 }
 
-/** Adds the `app` fixture, a fresh install. Any console error or warning fails. */
+// The phone runs these animations natively. The preview's renderer cannot.
+function isRendererNotice(text) {
+  return text.includes('`useNativeDriver` is not supported');
+}
+
+/** Opens a fresh install. `listProblems()` returns its errors and warnings. */
+export async function openPreview(page, {language = 'en', fontScale = 1} = {}) {
+  const problems = [];
+  page.on('pageerror', error => problems.push(error.message));
+  page.on('console', message => {
+    if (['error', 'warning'].includes(message.type())) {
+      problems.push(message.text());
+    }
+  });
+  const driver = createPreviewDriver(page, language);
+  await driver.open(fontScale === 1 ? '' : `?fontScale=${fontScale}`);
+  return {
+    ...driver,
+    listProblems: () => problems.filter(text => !isRendererNotice(text)),
+  };
+}
+
+/** Adds the `app` fixture. Any console error or warning fails the test. */
 export const test = baseTest.extend({
   language: ['en', {option: true}],
   fontScale: [1, {option: true}],
   expectsErrors: [false, {option: true}],
 
   async app({page, language, fontScale, expectsErrors}, provideFixture) {
-    const problems = [];
-    page.on('pageerror', error => problems.push(error.message));
-    page.on('console', message => {
-      if (['error', 'warning'].includes(message.type())) {
-        problems.push(message.text());
-      }
-    });
-    const app = createPreviewDriver(page, language);
-    await app.open(fontScale === 1 ? '' : `?fontScale=${fontScale}`);
+    const app = await openPreview(page, {language, fontScale});
     await provideFixture(app);
     if (!expectsErrors) {
-      expect(problems.filter(text => !isRendererNotice(text))).toEqual([]);
+      expect(app.listProblems()).toEqual([]);
     }
   },
 });
-
-// The phone runs these animations natively. The preview's renderer cannot.
-function isRendererNotice(text) {
-  return text.includes('`useNativeDriver` is not supported');
-}

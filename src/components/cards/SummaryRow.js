@@ -3,8 +3,17 @@ import SplitRow from '@components/layout/SplitRow';
 import Stack from '@components/layout/Stack';
 import AppText from '@components/text/AppText';
 
-/** The common head of a card: icon or avatar, two lines, and a trailing part. */
-export default function SummaryRow({leading, title, subtitle, trailing}) {
+/**
+ * The common head of a card: icon or avatar, two lines, and a `trailing` part
+ * that wraps below them when space runs out. `accessory` is an icon that stays.
+ */
+export default function SummaryRow({
+  leading,
+  title,
+  subtitle,
+  trailing,
+  accessory,
+}) {
   return (
     <Row>
       {leading}
@@ -20,6 +29,7 @@ export default function SummaryRow({leading, title, subtitle, trailing}) {
           )}
         </SplitRow>
       </Stack>
+      {accessory}
     </Row>
   );
 }

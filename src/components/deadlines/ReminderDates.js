@@ -35,7 +35,7 @@ export default function ReminderDates({expiryDate, staff}) {
             color={isSent ? 'primaryText' : 'textSecondary'}
           />
           <AppText variant="label">
-            {t('units.days', {count: offsetDays})}
+            {t('reminders.daysBefore', {count: offsetDays})}
           </AppText>
         </Row>
         <AppText variant="caption" color="textSecondary" isCentered>

@@ -47,7 +47,7 @@ function formatDaysLeft(daysLeft, t, isBrief) {
       count,
     });
   }
-  return t(isBrief ? 'units.days' : 'deadlines.daysLeft', {count});
+  return t(isBrief ? 'deadlines.daysLeftBrief' : 'deadlines.daysLeft', {count});
 }
 
 /** Returns the `label` and `icon` of `deadline`, and the props of its `badge`. */

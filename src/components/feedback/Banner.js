@@ -1,4 +1,5 @@
-import {StyleSheet, View} from 'react-native';
+import {useEffect} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import Button from '@components/buttons/Button';
 import Stack from '@components/layout/Stack';
 import AppText from '@components/text/AppText';
@@ -14,19 +15,31 @@ const TONE_ICONS = {
   danger: 'alert-circle-outline',
 };
 
-/** `action` is `{label, onPress}`. */
+/**
+ * `action` is `{label, onPress}`. `isAnnounced` reads the text out, for a banner
+ * that answers what the user just did.
+ */
 export default function Banner({
   tone = 'info',
   icon = TONE_ICONS[tone],
   title,
   message,
   action,
+  isAnnounced = tone === 'danger',
 }) {
   const {colors} = useTheme();
   const color = `${tone}Text`;
+
+  useEffect(() => {
+    if (isAnnounced) {
+      AccessibilityInfo.announceForAccessibility(
+        [title, message].filter(Boolean).join('\n'),
+      );
+    }
+  }, [isAnnounced, title, message]);
+
   return (
     <View
-      aria-live="polite"
       style={[styles.banner, {backgroundColor: colors[`${tone}Background`]}]}>
       <Icon name={icon} color={color} />
       <Stack isFlexible>

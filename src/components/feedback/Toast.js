@@ -88,7 +88,7 @@ export default function Toast({
   );
 }
 
-const useStyles = createThemedStyles(({colors}) => ({
+const useStyles = createThemedStyles(({colors, scheme}) => ({
   toast: {
     position: 'absolute',
     start: SPACING.md,
@@ -100,7 +100,8 @@ const useStyles = createThemedStyles(({colors}) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.card,
     borderWidth: 1,
-    borderColor: colors.divider,
+    // The shadow does not show on a dark page.
+    borderColor: scheme === 'dark' ? colors.inputBorder : colors.divider,
     backgroundColor: colors.groupedSurface,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },

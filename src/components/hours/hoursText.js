@@ -8,7 +8,7 @@ export function formatShift(shift, {t, formatTimeRange}) {
     : timeRange;
   return shift.breakMinutes > 0
     ? t('hours.shiftWithBreak', {times, minutes: shift.breakMinutes})
-    : times;
+    : t('hours.shiftWithoutBreak', {times});
 }
 
 /** The current week counts the days off that have already come. */

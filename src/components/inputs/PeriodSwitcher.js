@@ -22,12 +22,12 @@ export default function PeriodSwitcher({
   const styles = useStyles();
   const {t} = useLocalizer();
   const titleText = (
-    <AppText variant="caption" weight="medium" aria-live="polite" isCentered>
+    <AppText variant="caption" weight="medium" isCentered>
       {title}
     </AppText>
   );
   return (
-    <View style={styles.switcher}>
+    <View aria-live="polite" style={styles.switcher}>
       <IconButton
         icon="chevron-left"
         color="textSecondary"

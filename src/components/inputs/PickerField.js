@@ -34,7 +34,7 @@ function OptionPicker({label, options, value, onChange}) {
           label={option.title}
           value={option.value}
           color={colors.textPrimary}
-          fontFamily={fontFamily}
+          style={{fontFamily, fontSize}}
         />
       ))}
     </Picker>

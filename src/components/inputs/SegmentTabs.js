@@ -28,7 +28,7 @@ export default function SegmentTabs({options, value, onChange}) {
                 variant="caption"
                 weight={isSelected ? 'semiBold' : 'medium'}
                 color={isSelected ? 'primaryText' : 'textSecondary'}
-                maxFontSizeMultiplier={1.5}>
+                maxFontSizeMultiplier={1.3}>
                 {option.title}
               </AppText>
             </Touchable>

@@ -1,4 +1,4 @@
-import {Platform, StyleSheet, TextInput} from 'react-native';
+import {StyleSheet, TextInput} from 'react-native';
 import {getFontStyle} from '@components/text/fonts';
 import {SPACING} from '@constants/theme';
 import {useLocalizer} from '@providers/LocalizationProvider';
@@ -27,9 +27,8 @@ export default function TextBox({
     variant: 'body',
     weight: 'input',
   });
-  // Android's TextInput, unlike its Text, does not mirror `left`.
-  const textAlign =
-    Platform.OS === 'android' && direction === 'rtl' ? 'right' : 'left';
+  // TextInput, unlike Text, does not mirror `left`.
+  const textAlign = direction === 'rtl' ? 'right' : 'left';
 
   return (
     <TextInput

@@ -7,6 +7,7 @@ export default function TextField({
   isOptional,
   hint,
   error,
+  isInvalid = Boolean(error),
   ...boxProps
 }) {
   const [isFocused, setIsFocused] = useState(false);
@@ -17,7 +18,7 @@ export default function TextField({
         label={label}
         isFocused={isFocused}
         onFocusChange={setIsFocused}
-        isInvalid={Boolean(error)}
+        isInvalid={isInvalid}
       />
     </Field>
   );

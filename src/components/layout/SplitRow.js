@@ -21,5 +21,6 @@ const useStyles = createThemedStyles(({fontScale}) => ({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  leading: {flexGrow: 1, flexShrink: 1, flexBasis: 120 * fontScale},
+  // With flexShrink, Yoga would zero this basis and never wrap the row.
+  leading: {flexGrow: 1, maxWidth: '100%', flexBasis: 120 * fontScale},
 }));

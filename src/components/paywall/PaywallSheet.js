@@ -101,7 +101,7 @@ export default function PaywallSheet({reason, onUnlocked, onClosed}) {
         </Columns>
       </View>
       {shownOutcome && !isPro && (
-        <Banner {...describeStoreOutcome(shownOutcome, t)} />
+        <Banner {...describeStoreOutcome(shownOutcome, t)} isAnnounced />
       )}
       <Stack gap="md">
         {hasLoadFailed ? (

@@ -27,10 +27,20 @@ const MODES = {
   },
 };
 
+/** Plain `en` would put the month first, and give iOS an AM/PM wheel. */
+function getWheelLocale(mode, {language, localeTag, uses24HourClock}) {
+  if (language !== 'en') {
+    return language;
+  }
+  const isBritishStyle =
+    mode === 'date' ? localeTag !== 'en-US' : uses24HourClock;
+  return isBritishStyle ? 'en-GB' : 'en-US';
+}
+
 /** `mode` is `date` or `time`. Values are stored strings, not Date objects. */
 export default function DateWheelSheet({mode, ...sheetProps}) {
   const {DatePicker} = useServices();
-  const {language} = useLocalizer();
+  const localizer = useLocalizer();
   const {scheme} = useTheme();
   const {toInstant, fromInstant, getLimits} = MODES[mode];
 
@@ -41,7 +51,7 @@ export default function DateWheelSheet({mode, ...sheetProps}) {
         mode={mode}
         date={toInstant(value)}
         onDateChange={instant => setValue(fromInstant(instant))}
-        locale={language}
+        locale={getWheelLocale(mode, localizer)}
         is24hourSource="device"
         theme={scheme}
         {...getLimits()}

@@ -98,6 +98,7 @@ export default function ExportSheet({staff, onClosed}) {
         }))}
         value={period}
         onChange={setPeriod}
+        fillsWidth={false}
       />
       {period === 'month' && (
         <MonthSwitcher date={monthDate} onChange={setMonthDate} />

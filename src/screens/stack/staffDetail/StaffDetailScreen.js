@@ -6,7 +6,8 @@ import Header from '@components/layout/Header';
 import Screen from '@components/layout/Screen';
 import {ROUTES} from '@navigation/routes';
 import {useLocalizer} from '@providers/LocalizationProvider';
-import {selectStaff} from '@redux/selectors/staff';
+import {usePaywall} from '@providers/PaywallProvider';
+import {selectIsAllowed, selectStaff} from '@redux/selectors/staff';
 import ExportSheet from '../export/ExportSheet';
 import DeadlinesSegment from './deadlines/DeadlinesSegment';
 import HoursSegment from './hours/HoursSegment';
@@ -27,12 +28,23 @@ const SEGMENTS = {
  * Beside `staffId` and `segment`, the params hold what a segment shows:
  * `hoursDate` (its month), `openDate` (a day's sheet) and `leaveDate` (its year).
  */
-export default function StaffDetailScreen({navigation, route}) {
+function StaffDetail({navigation, route}) {
   const {staffId, segment = 'deadlines'} = route.params;
   const {t} = useLocalizer();
   const staff = useSelector(state => selectStaff(state, staffId));
+  const canEstimatePay = useSelector(state =>
+    selectIsAllowed(state, 'estimatePay'),
+  );
+  const openPaywall = usePaywall();
   const [isExportOpen, setIsExportOpen] = useState(false);
   const Segment = SEGMENTS[segment];
+
+  function handleSegmentChange(value) {
+    navigation.setParams({segment: value});
+    if (value === 'pay' && !canEstimatePay) {
+      openPaywall({reason: 'estimatePay'});
+    }
+  }
 
   // The screen stays mounted for a moment after its person is deleted.
   if (!staff) {
@@ -61,12 +73,19 @@ export default function StaffDetailScreen({navigation, route}) {
           title: t(`segments.${value}`),
         }))}
         value={segment}
-        onChange={value => navigation.setParams({segment: value})}
+        onChange={handleSegmentChange}
       />
-      <Segment key={staffId} staff={staff} />
+      <Segment staff={staff} />
       {isExportOpen && (
         <ExportSheet staff={staff} onClosed={() => setIsExportOpen(false)} />
       )}
     </Screen>
+  );
+}
+
+/** A reminder tap can change `staffId`. The key then closes the open sheets. */
+export default function StaffDetailScreen(screenProps) {
+  return (
+    <StaffDetail key={screenProps.route.params.staffId} {...screenProps} />
   );
 }

@@ -5,7 +5,6 @@ import {useForm} from '@components/forms/useForm';
 import DateTimeField from '@components/inputs/DateTimeField';
 import PickerField from '@components/inputs/PickerField';
 import TextField from '@components/inputs/TextField';
-import Columns from '@components/layout/Columns';
 import {DEFAULT_CURRENCY, PAY_TYPES, ROLES} from '@constants/options';
 import {ROUTES} from '@navigation/routes';
 import {useLocalizer} from '@providers/LocalizationProvider';
@@ -13,6 +12,7 @@ import {selectAnnualLeaveDays} from '@redux/selectors/reference';
 import {selectIsAllowed, selectStaff} from '@redux/selectors/staff';
 import {saveStaff} from '@redux/thunks/staff';
 import EmploymentActions from './EmploymentActions';
+import RateFields from './RateFields';
 
 function getInitialValues(staff) {
   return {
@@ -84,20 +84,7 @@ export default function StaffFormScreen({navigation, route}) {
           title: t(`payTypes.${value}`),
         }))}
       />
-      <Columns>
-        <TextField
-          {...form.getFieldProps('rate')}
-          label={t(`fields.rate.${form.values.payType}`)}
-          placeholder={t('staff.rateNotSet')}
-          inputMode="decimal"
-        />
-        <TextField
-          {...form.getFieldProps('currency')}
-          label={t('fields.currency')}
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-      </Columns>
+      <RateFields form={form} />
       <TextField
         {...form.getFieldProps('annualEntitlementDays')}
         label={t('fields.annualEntitlement')}

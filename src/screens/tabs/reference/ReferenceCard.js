@@ -33,7 +33,7 @@ function ReviewDate({reference}) {
       text={t('reference.edited', {date})}
     />
   ) : (
-    <Row gap="xs" style={styles.reviewDate}>
+    <Row gap="xs" style={styles.shrinking}>
       <Icon name="calendar-check-outline" size={16} color="textSecondary" />
       <AppText variant="caption" color="textSecondary">
         {t('reference.reviewed', {date})}
@@ -85,7 +85,9 @@ export default function ReferenceCard({reference, onEdit}) {
       <Stack gap="xs">
         <Divider />
         <Row gap="sm" style={styles.footer}>
-          <ReviewDate reference={reference} />
+          <Row style={styles.reviewDate}>
+            <ReviewDate reference={reference} />
+          </Row>
           <Button
             variant="text"
             title={t('reference.reset')}
@@ -102,5 +104,6 @@ export default function ReferenceCard({reference, onEdit}) {
 const styles = StyleSheet.create({
   card: {gap: SPACING.sm, paddingTop: 14, paddingBottom: SPACING.xs},
   footer: {flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0},
-  reviewDate: {maxWidth: '100%'},
+  reviewDate: {maxWidth: '100%', paddingVertical: SPACING.sm},
+  shrinking: {flexShrink: 1},
 });

@@ -21,7 +21,9 @@ export default function FormerStaffCard({staff}) {
         leading={<Avatar staff={staff} />}
         title={staff.name}
         subtitle={subtitle}
-        trailing={<Icon name="chevron-right" size={24} color="textSecondary" />}
+        accessory={
+          <Icon name="chevron-right" size={24} color="textSecondary" />
+        }
       />
     </Card>
   );

@@ -10,7 +10,7 @@ import Badge from '@components/feedback/Badge';
 import Columns from '@components/layout/Columns';
 import Divider from '@components/layout/Divider';
 import Row from '@components/layout/Row';
-import Stack from '@components/layout/Stack';
+
 import Icon from '@components/text/Icon';
 import {RADII} from '@constants/theme';
 import {ROUTES} from '@navigation/routes';
@@ -36,16 +36,14 @@ function StaffCard({staff}) {
       <Touchable
         label={formatList([staff.name, subtitle])}
         onPress={() => openSegment('deadlines')}>
-        <Row gap="xs">
-          <Stack isFlexible>
-            <SummaryRow
-              leading={<Avatar staff={staff} />}
-              title={staff.name}
-              subtitle={subtitle}
-            />
-          </Stack>
-          <Icon name="chevron-right" size={24} color="textSecondary" />
-        </Row>
+        <SummaryRow
+          leading={<Avatar staff={staff} />}
+          title={staff.name}
+          subtitle={subtitle}
+          accessory={
+            <Icon name="chevron-right" size={24} color="textSecondary" />
+          }
+        />
       </Touchable>
       <Divider />
       <Columns>

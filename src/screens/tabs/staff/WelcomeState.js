@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import HouseIllustration from '@components/charts/HouseIllustration';
@@ -21,6 +21,9 @@ export default function WelcomeState({onAdd}) {
   );
   const [isFirstLaunch] = useState(!firstLaunchDone);
 
+  // A small phone needs the room for the button and the first-run notice.
+  const isShortScreen = useWindowDimensions().height < 700;
+
   useEffect(() => {
     dispatch(settingsChanged({firstLaunchDone: true}));
   }, [dispatch]);
@@ -28,7 +31,9 @@ export default function WelcomeState({onAdd}) {
   return (
     <ScrollPage>
       <EmptyState
-        illustration={<HouseIllustration showsAddSign />}
+        illustration={
+          <HouseIllustration size={isShortScreen ? 88 : 184} showsAddSign />
+        }
         title={t('welcome.title')}
         message={t('welcome.message')}>
         <Button icon="plus" title={t('welcome.addFirst')} onPress={onAdd} />

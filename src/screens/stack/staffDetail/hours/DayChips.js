@@ -1,10 +1,12 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Touchable from '@components/buttons/Touchable';
 import AppText from '@components/text/AppText';
 import Icon from '@components/text/Icon';
-import {RADII, SPACING} from '@constants/theme';
+import {MIN_TOUCH_SIZE, RADII, SPACING} from '@constants/theme';
 import {useLocalizer} from '@providers/LocalizationProvider';
 import {createThemedStyles} from '@providers/ThemeProvider';
+
+const CHIP_INSET = 2;
 
 const STATUS_ICONS = {
   worked: 'clock-check-outline',
@@ -19,6 +21,11 @@ const STATUS_ICONS = {
 export default function DayChips({days, selectedDates, onToggle}) {
   const styles = useStyles();
   const {t, formatDate, formatDuration} = useLocalizer();
+
+  // On a narrow phone, seven full-size targets need some of the sheet's padding.
+  const spareWidth =
+    useWindowDimensions().width - 2 * SPACING.xl - days.length * MIN_TOUCH_SIZE;
+  const marginHorizontal = Math.min(-CHIP_INSET, spareWidth / 2);
 
   function renderDay({date, status, workedDay}) {
     const isSelected = selectedDates.includes(date);
@@ -39,35 +46,38 @@ export default function DayChips({days, selectedDates, onToggle}) {
         aria-checked={isSelected}
         isDisabled={isDisabled}
         onPress={() => onToggle(date)}
-        style={[
-          styles.day,
-          isSelected && styles.selected,
-          isDisabled && styles.disabled,
-        ]}>
-        <AppText variant="label" color={color}>
-          {formatDate(date, 'narrowWeekday')}
-        </AppText>
-        <AppText variant="heading" color={color}>
-          {String(Number(date.slice(-2)))}
-        </AppText>
-        <Icon
-          name={isSelected ? 'check-circle' : STATUS_ICONS[status]}
-          size={16}
-          color={color}
-        />
+        style={styles.day}>
+        <View
+          style={[
+            styles.chip,
+            isSelected && styles.selected,
+            isDisabled && styles.disabled,
+          ]}>
+          <AppText variant="label" color={color}>
+            {formatDate(date, 'narrowWeekday')}
+          </AppText>
+          <AppText variant="heading" color={color}>
+            {String(Number(date.slice(-2)))}
+          </AppText>
+          <Icon
+            name={isSelected ? 'check-circle' : STATUS_ICONS[status]}
+            size={16}
+            color={color}
+          />
+        </View>
       </Touchable>
     );
   }
 
-  return <View style={styles.days}>{days.map(renderDay)}</View>;
+  return (
+    <View style={[styles.days, {marginHorizontal}]}>{days.map(renderDay)}</View>
+  );
 }
 
 const useStyles = createThemedStyles(({colors, fontScale}) => ({
-  days: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs},
-  day: {
-    flexGrow: 1,
-    flexBasis: 36 * fontScale,
-    maxWidth: 64 * fontScale,
+  days: {flexDirection: 'row', flexWrap: 'wrap'},
+  day: {width: fontScale > 1.5 ? '25%' : '14.28%', padding: CHIP_INSET},
+  chip: {
     alignItems: 'center',
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,

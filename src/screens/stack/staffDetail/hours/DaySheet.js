@@ -41,7 +41,7 @@ export default function DaySheet({staffId, date, onOpenForm, onClosed}) {
           leading={<IconCircle icon="clock-outline" />}
           title={duration}
           subtitle={shift}
-          trailing={<Icon name="pencil-outline" color="primaryText" />}
+          accessory={<Icon name="pencil-outline" color="primaryText" />}
         />
         {entry.note && <AppText isUserText>{entry.note}</AppText>}
       </Card>

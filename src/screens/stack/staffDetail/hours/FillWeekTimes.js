@@ -40,7 +40,7 @@ export default function FillWeekTimes({shifts, onChange}) {
         leading={<IconCircle icon="clock-outline" />}
         title={t('fillWeek.times')}
         subtitle={lines.join('\n')}
-        trailing={<Icon name="pencil-outline" color="primaryText" />}
+        accessory={<Icon name="pencil-outline" color="primaryText" />}
       />
     </Card>
   );

@@ -73,5 +73,5 @@ const useStyles = createThemedStyles(({fontScale}) => ({
     justifyContent: 'center',
     gap: SPACING.xl,
   },
-  details: {flexGrow: 1, flexShrink: 1, flexBasis: 150 * fontScale, gap: 6},
+  details: {flexGrow: 1, maxWidth: '100%', flexBasis: 150 * fontScale, gap: 6},
 }));

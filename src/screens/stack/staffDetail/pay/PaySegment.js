@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import EmptyState from '@components/feedback/EmptyState';
@@ -20,14 +20,9 @@ import EstimateCard from './EstimateCard';
 
 const PERIOD_KINDS = ['month', 'custom'];
 
-/** Opens the Paywall at once, and stays behind it in case the user closes it. */
 function LockedPay() {
   const {t} = useLocalizer();
   const openPaywall = usePaywall();
-
-  useEffect(() => {
-    openPaywall({reason: 'estimatePay'});
-  }, [openPaywall]);
 
   return (
     <LockedFeature
