@@ -41,12 +41,15 @@ export const selectWorkLog = createSelector(
   }),
 );
 
-export const selectUsualShifts = createSelector(
+const selectRecentEntries = createSelector(
   [selectWorkPartitions],
   partitionsByYear =>
-    findMostFrequentShifts(
-      listRecordsBefore(partitionsByYear, MAX_DATE, SHIFT_SAMPLE_DATE_COUNT),
-    ),
+    listRecordsBefore(partitionsByYear, MAX_DATE, SHIFT_SAMPLE_DATE_COUNT),
+);
+
+export const selectUsualShifts = createSelector(
+  [selectRecentEntries],
+  findMostFrequentShifts,
 );
 
 export const selectCalendarWeek = createSelector(
@@ -59,11 +62,16 @@ export const selectCalendarDay = createSelector(
   getCalendarDay,
 );
 
-export const selectSuggestedShift = (state, staffId, date) =>
-  suggestNextShift(
-    selectUsualShifts(state, staffId),
+/** A partly logged `date` is no evidence of the usual day, so it is left out. */
+export function selectSuggestedShift(state, staffId, date) {
+  const otherEntries = selectRecentEntries(state, staffId).filter(
+    entry => entry.date !== date,
+  );
+  return suggestNextShift(
+    findMostFrequentShifts(otherEntries),
     selectCalendarDay(state, staffId, date).workedDay?.entries ?? [],
   );
+}
 
 export const selectWorkMonth = createSelector(
   [selectWorkLog, selectDate],
