@@ -1,8 +1,14 @@
-// The side effects of state changes: saving, and reconciling reminders.
+// The side effects of state changes: saving, reconciling reminders and
+// applying a postponed layout direction.
 import {createListenerMiddleware, isAnyOf} from '@reduxjs/toolkit';
-import {selectIsLedgerOpen, selectLocalizer} from './selectors/session';
+import {
+  selectHasRecoveryNotice,
+  selectIsLedgerOpen,
+  selectLocalizer,
+} from './selectors/session';
 import {ledgerLoaded, ledgerReplaced} from './slices/ledgerActions';
 import {notificationIdsChanged, recordSlices} from './slices/recordSlices';
+import {applyLayoutDirection} from './thunks/language';
 import {reconcileReminders, remindersInvalidated} from './thunks/reminders';
 import {persistLedger} from './thunks/storage';
 
@@ -34,7 +40,7 @@ function needsSave(action, state, previousState) {
 function needsReconciliation(action, state, previousState) {
   // The permission is first read after the ledger opens, which starts the
   // launch reconciliation.
-  if (!state.session.notificationPermission || !selectIsLedgerOpen(state)) {
+  if (!selectIsLedgerOpen(state)) {
     return false;
   }
   return (
@@ -43,6 +49,12 @@ function needsReconciliation(action, state, previousState) {
       REMINDER_INPUT_SELECTORS.some(
         selectInput => selectInput(state) !== selectInput(previousState),
       ))
+  );
+}
+
+function dismissesRecoveryNotice(action, state, previousState) {
+  return (
+    selectHasRecoveryNotice(previousState) && !selectHasRecoveryNotice(state)
   );
 }
 
@@ -67,6 +79,12 @@ export function createListeners() {
         }
       }
     },
+  });
+
+  listeners.startListening({
+    predicate: dismissesRecoveryNotice,
+    effect: (action, {dispatch}) =>
+      dispatch(applyLayoutDirection({returnsToSettings: false})),
   });
 
   return listeners;

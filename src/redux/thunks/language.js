@@ -1,4 +1,8 @@
-import {selectLocalizer, selectSettings} from '../selectors/session';
+import {
+  selectHasRecoveryNotice,
+  selectLocalizer,
+  selectSettings,
+} from '../selectors/session';
 import {settingsChanged} from '../slices/settingsSlice';
 import {persistLedger} from './storage';
 
@@ -12,6 +16,10 @@ import {persistLedger} from './storage';
 export const applyLayoutDirection =
   ({returnsToSettings}) =>
   async (dispatch, getState, {layoutDirection, restartApp}) => {
+    // The next launch would not repeat the notice. Its dismissal calls this again.
+    if (selectHasRecoveryNotice(getState())) {
+      return false;
+    }
     const {direction} = selectLocalizer(getState());
     const {directionRestart} = selectSettings(getState());
     const storeAttempt = attempt =>

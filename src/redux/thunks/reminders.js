@@ -54,7 +54,9 @@ const storePermission = permissionPromise => async dispatch => {
   try {
     dispatch(sessionChanged({notificationPermission: await permissionPromise}));
   } catch {
-    // The last known permission stands until the next foreground.
+    // The last known permission stands until the next foreground. At launch
+    // there is none, and reminders must still be reconciled.
+    dispatch(remindersInvalidated());
   }
 };
 
