@@ -39,6 +39,10 @@ const VALIDATORS = {
 /** Stores `base` with the validated `values`. `base` may be a stored record. */
 export const writeRecord =
   (collection, base, values) => (dispatch, getState) => {
+    // A tapped reminder opens its person above a form, where they can be deleted.
+    if (!selectStaff(getState(), base.staffId)) {
+      return {errors: {staffId: {code: 'invalid'}}};
+    }
     const {fields, errors} = VALIDATORS[collection](getState(), values, base);
     if (errors) {
       return {errors};
