@@ -36,7 +36,9 @@ export function toLocalTime(instant) {
 
 /** Returns the `Date` object for `date` at `time` in the phone's time zone. */
 export function toLocalInstant(date, time) {
-  return moment(`${date}T${time}`).toDate();
+  const [year, month, day] = date.split('-').map(Number);
+  const [hour, minute] = time.split(':').map(Number);
+  return new Date(year, month - 1, day, hour, minute);
 }
 
 export function isValidDate(value) {

@@ -1,4 +1,6 @@
-const DIRECTION_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+const MARK_RANGES = '\\u061c\\u200b-\\u200f\\u202a-\\u202e\\u2066-\\u2069';
+const DIRECTION_MARKS = new RegExp(`[${MARK_RANGES}]`, 'g');
+const VISIBLE_CHARACTER = new RegExp(`[^\\s${MARK_RANGES}]`);
 const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 // Each pattern captures the integer digits and the decimal digits.
@@ -9,6 +11,11 @@ const NUMBER_PATTERNS = [
   /^([1-9]\d{0,2}(?:\.\d{3})+),(\d{0,2})$/, // 2.500,50
   /^([1-9]\d{0,2}(?:\.\d{3}){2,})$/, // 2.500.000
 ];
+
+/** True for a string of nothing but spaces and direction marks. */
+export function isBlank(value) {
+  return typeof value === 'string' && !VISIBLE_CHARACTER.test(value);
+}
 
 /** Converts full-width forms, drops direction marks and trims `text`. */
 export function normalizeTypedText(text) {

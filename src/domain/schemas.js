@@ -21,11 +21,8 @@ import {
   ROLES,
 } from '@constants/options';
 import {countDaysInRange, isValidDate, isValidTime} from './calendar';
-import {normalizeTypedText, parseDecimal} from './numberInput';
+import {isBlank, normalizeTypedText, parseDecimal} from './numberInput';
 import {calculateSpanMinutes} from './workHours';
-
-const isBlank = value =>
-  typeof value === 'string' && normalizeTypedText(value) === '';
 
 function createTextField(max, blankValue = null) {
   return (

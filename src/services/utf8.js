@@ -2,7 +2,9 @@
 // the engine's own URI functions. react-native-fs's `utf8` mode converts in
 // JavaScript, which is slow and throws on a lone surrogate.
 
-const NON_ASCII_RUN = /[\u0080-\uffff]+/g;
+// From a non-ASCII character to the next quote or line end, so that a whole
+// sentence converts in one call and ASCII text needs none.
+const NON_ASCII_RUN = /[\u0080-\uffff][^"\n]*/g;
 
 /** Returns one character per byte. A lone surrogate becomes U+FFFD. */
 export function encodeUtf8(text) {

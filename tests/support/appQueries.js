@@ -47,8 +47,17 @@ export function getPageText() {
   return listTexts().join(' | ');
 }
 
+/** On iOS, a tab is a button that has a selected state. */
+function getRole({props}) {
+  const isTab = props.accessibilityState?.selected !== undefined;
+  return isTab ? 'tab' : props.role;
+}
+
 export function listLabels(role = 'button') {
-  return getActiveView().queryAllByRole(role).map(getLabel);
+  return getActiveView()
+    .queryAllByLabelText(/./)
+    .filter(element => getRole(element) === role)
+    .map(getLabel);
 }
 
 export function getTitle() {
@@ -67,7 +76,7 @@ export function getToastText() {
 export function getControl(label, role = 'button') {
   const controls = getActiveView()
     .queryAllByLabelText(label, {normalizer: normalizeText})
-    .filter(element => element.props.role === role);
+    .filter(element => getRole(element) === role);
   if (controls.length !== 1) {
     throw new Error(
       `${controls.length} controls with role ${role} match label ${label}. ` +

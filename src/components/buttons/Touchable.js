@@ -1,7 +1,10 @@
 import {useRef} from 'react';
-import {Pressable, StyleSheet} from 'react-native';
+import {Platform, Pressable, StyleSheet} from 'react-native';
 import {MIN_TOUCH_SIZE} from '@constants/theme';
 import {setLastPressedRef} from './lastPressedControl';
+
+// iOS has no trait for a tab. VoiceOver reads a selected button in its place.
+const PLATFORM_ROLES = Platform.OS === 'ios' ? {tab: 'button'} : {};
 
 /** The base of every control: role, `label`, pressed state and target size. */
 export default function Touchable({
@@ -23,7 +26,7 @@ export default function Touchable({
     <Pressable
       {...pressableProps}
       ref={controlRef}
-      role={role}
+      role={PLATFORM_ROLES[role] ?? role}
       aria-label={label}
       disabled={isDisabled}
       onPress={handlePress}

@@ -4,6 +4,7 @@ import {
   Keyboard,
   KeyboardAvoidingView,
   Platform,
+  Pressable,
   ScrollView,
   View,
 } from 'react-native';
@@ -37,7 +38,7 @@ export default function Sheet({
 }) {
   const styles = useStyles();
   const {t} = useLocalizer();
-  const {animationDuration, colors} = useTheme();
+  const {animationDuration} = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const titleRef = useRef(null);
@@ -60,13 +61,19 @@ export default function Sheet({
       isVisible={sheet.isVisible}
       {...{[hiddenEvent]: handleHidden}}
       onModalShow={() => moveAccessibilityFocus(titleRef)}
-      onBackdropPress={sheet.close}
+      customBackdrop={
+        <Pressable
+          accessible={false}
+          importantForAccessibility="no"
+          onPress={sheet.close}
+          style={styles.backdrop}
+        />
+      }
       onBackButtonPress={sheet.close}
       animationInTiming={animationDuration}
       animationOutTiming={animationDuration}
       backdropTransitionInTiming={animationDuration}
       backdropTransitionOutTiming={animationDuration}
-      backdropColor={colors.backdrop}
       backdropOpacity={0.55}
       deviceHeight={frame.height}
       statusBarTranslucent
@@ -115,6 +122,7 @@ export default function Sheet({
 
 const useStyles = createThemedStyles(({colors}) => ({
   modal: {margin: 0},
+  backdrop: {flex: 1, backgroundColor: colors.backdrop},
   keyboardArea: {
     flex: 1,
     justifyContent: 'flex-end',

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {useDispatch, useStore} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import ProgressBar from '@components/charts/ProgressBar';
 import Header from '@components/layout/Header';
@@ -19,7 +19,9 @@ import RestorePreview from './RestorePreview';
 export default function RestoreScreen({navigation}) {
   const {t} = useLocalizer();
   const dispatch = useDispatch();
-  const store = useStore();
+  const currentLedger = useSelector(state =>
+    selectIsLedgerOpen(state) ? selectLedger(state) : null,
+  );
   const showToast = useToast();
   const {backupFiles} = useServices();
   const [step, setStep] = useState({name: 'choose'});
@@ -46,14 +48,10 @@ export default function RestoreScreen({navigation}) {
   }
 
   async function handleReplace() {
-    const state = store.getState();
-    const replacedLedger = selectIsLedgerOpen(state)
-      ? selectLedger(state)
-      : null;
     setStep({name: 'checking', progress: 1});
     try {
       await dispatch(replaceRecords(step.backup.records));
-      setStep({name: 'done', replacedLedger});
+      setStep({name: 'done', replacedLedger: currentLedger});
     } catch {
       setStep({name: 'error', error: {code: 'notWritten'}});
     }

@@ -33,6 +33,7 @@ export default function SegmentList({
     <>
       <FlatList
         initialNumToRender={6}
+        windowSize={5}
         {...listProps}
         ListHeaderComponent={isReadOnly || banner || header ? listHeader : null}
         ListEmptyComponent={<Stack style={styles.empty}>{emptyState}</Stack>}

@@ -56,6 +56,7 @@ export default function StaffListScreen({navigation}) {
             renderSectionHeader={renderSectionHeader}
             stickySectionHeadersEnabled={false}
             initialNumToRender={5}
+            windowSize={7}
             contentContainerStyle={[pageStyles.content, styles.content]}
           />
           <FloatingButton label={t('staff.add')} onPress={handleAdd} />

@@ -1,5 +1,5 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import StatTile from '@components/cards/StatTile';
@@ -28,16 +28,22 @@ export default function HoursSegment({staff}) {
   const today = useSelector(selectToday);
   const latestDate = getLatestEmploymentDate(staff, today);
   const {openDate, hoursDate = openDate ?? latestDate} = useRoute().params;
-  const month = getMonthRange(hoursDate);
+  const month = useMemo(() => getMonthRange(hoursDate), [hoursDate]);
   const {weeks, workMinutes, shortRestCount} = useSelector(state =>
     selectWorkMonth(state, staff.id, month.startDate),
   );
   const [explainedWeek, setExplainedWeek] = useState(null);
   const [fillDate, setFillDate] = useState(null);
 
-  const setOpenDate = date => navigation.setParams({hoursDate, openDate: date});
-  const openFillWeek = date =>
-    runWithAccess('editRecords', () => setFillDate(date));
+  // Stable handlers keep the week cards from rendering again under a sheet.
+  const setOpenDate = useCallback(
+    date => navigation.setParams({hoursDate, openDate: date}),
+    [navigation, hoursDate],
+  );
+  const openFillWeek = useCallback(
+    date => runWithAccess('editRecords', () => setFillDate(date)),
+    [runWithAccess],
+  );
   const handleAdd = () =>
     openForm({
       date: isInRange(latestDate, month) ? latestDate : month.startDate,
@@ -50,8 +56,8 @@ export default function HoursSegment({staff}) {
       today={today}
       onOpenDay={setOpenDate}
       onOpenForm={openForm}
-      onExplain={() => setExplainedWeek(week)}
-      onFill={() => openFillWeek(week.startDate)}
+      onExplain={setExplainedWeek}
+      onFill={openFillWeek}
     />
   );
 
@@ -87,6 +93,7 @@ export default function HoursSegment({staff}) {
         keyExtractor={week => week.startDate}
         renderItem={renderWeek}
         initialNumToRender={2}
+        maxToRenderPerBatch={1}
         header={header}
         emptyState={
           <EmptyState

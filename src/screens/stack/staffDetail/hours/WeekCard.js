@@ -1,4 +1,4 @@
-import {Fragment} from 'react';
+import {Fragment, memo} from 'react';
 import {StyleSheet} from 'react-native';
 import Button from '@components/buttons/Button';
 import Card from '@components/cards/Card';
@@ -13,7 +13,7 @@ import {useLocalizer} from '@providers/LocalizationProvider';
 import BadgeButton from './BadgeButton';
 import DayRow from './DayRow';
 
-export default function WeekCard({
+function WeekCard({
   week,
   month,
   today,
@@ -43,7 +43,7 @@ export default function WeekCard({
             <BadgeButton
               badge={getWeeklyRestBadge(workedWeek, localizer)}
               subject={title}
-              onPress={onExplain}
+              onPress={() => onExplain(week)}
             />
           }
         />
@@ -57,7 +57,7 @@ export default function WeekCard({
                 variant="text"
                 title={t('fillWeek.thisWeek')}
                 label={formatList([t('fillWeek.thisWeek'), title])}
-                onPress={onFill}
+                onPress={() => onFill(week.startDate)}
               />
             )
           }
@@ -78,6 +78,8 @@ export default function WeekCard({
     </Card>
   );
 }
+
+export default memo(WeekCard);
 
 const styles = StyleSheet.create({
   card: {gap: SPACING.sm, paddingVertical: SPACING.md},
