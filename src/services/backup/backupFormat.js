@@ -1,5 +1,5 @@
 // The backup file's outer structure. docs/export-and-backup.md describes it.
-import {listRecords} from '@domain/partitions';
+import {PARTITIONED_COLLECTIONS} from '@domain/partitions';
 import {decodeUtf8, encodeUtf8} from '../utf8';
 import {createBackupError} from './backupError';
 
@@ -7,8 +7,19 @@ export const BACKUP_FORMAT = 'sijil-backup';
 export const BACKUP_FORMAT_VERSION = 1;
 export const MAX_BACKUP_BYTES = 25 * 1024 * 1024;
 
-function listAllRecords(collection) {
-  return Object.values(collection).flatMap(listRecords);
+/** Returns the JSON of the object or array `value`, without its brackets. */
+function encodeContents(value) {
+  // UTF-8 holds three times as much Arabic within the limit as `\uXXXX` does.
+  return encodeUtf8(JSON.stringify(value).slice(1, -1));
+}
+
+// One non-ASCII character doubles the memory of a whole string, so partitions
+// are encoded one by one.
+function encodePartitions(collection) {
+  return Object.values(collection)
+    .flatMap(Object.values)
+    .map(encodeContents)
+    .join();
 }
 
 export function checkBackupSize(byteCount) {
@@ -20,7 +31,7 @@ export function checkBackupSize(byteCount) {
 /** Returns the bytes of the backup file of `ledger`. */
 export function serializeBackup(ledger, createdAt) {
   const {language, weekStartDay} = ledger.settings;
-  const backup = {
+  const unpartitionedFields = {
     format: BACKUP_FORMAT,
     formatVersion: BACKUP_FORMAT_VERSION,
     createdAt,
@@ -31,11 +42,11 @@ export function serializeBackup(ledger, createdAt) {
       ({scheduledNotificationIds, ...deadline}) => deadline,
     ),
     leaveEntries: ledger.leaveEntries,
-    workEntries: listAllRecords(ledger.workEntries),
-    evaluationNotes: listAllRecords(ledger.evaluationNotes),
   };
-  // UTF-8 holds three times as much Arabic within the limit as `\uXXXX` does.
-  return encodeUtf8(JSON.stringify(backup));
+  const partitionedFields = PARTITIONED_COLLECTIONS.map(
+    name => `"${name}":[${encodePartitions(ledger[name])}]`,
+  );
+  return `{${encodeContents(unpartitionedFields)},${partitionedFields.join()}}`;
 }
 
 function parseJson(bytes) {
