@@ -17,7 +17,7 @@
 
       <h2>Data</h2>
       <button data-action="loadSample">Load sample household</button>
-      <button data-action="reset">Reset to fresh install</button>
+      <button data-action="resetPreview">Reset to fresh install</button>
 
       <h2>Store</h2>
       <label

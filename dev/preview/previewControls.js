@@ -18,7 +18,7 @@ function emitForegroundEvent() {
 
 /**
  * Creates `window.preview`, which the control page and the browser tests call.
- * `reset`, `loadLedger`, `loadSample` and `setSystemLocale` reload the app.
+ * `resetPreview`, `loadLedger`, `loadSample` and `setSystemLocale` reload the app.
  */
 export function createPreviewControls({fakes, snapshotStore}) {
   const {billing, clock, fileSystem, notifications} = fakes;
@@ -29,7 +29,7 @@ export function createPreviewControls({fakes, snapshotStore}) {
     setTimeout(() => location.reload());
   }
 
-  async function reset() {
+  async function resetPreview() {
     await snapshotStore.replaceSnapshot();
     clearPhoneState();
     reloadApp();
@@ -57,7 +57,7 @@ export function createPreviewControls({fakes, snapshotStore}) {
 
   return {
     fakes,
-    reset,
+    resetPreview,
     loadLedger,
     createSample,
     loadSample: options => loadLedger(createSample(options)),

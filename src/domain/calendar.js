@@ -110,6 +110,10 @@ export function getLaterDate(firstDate, secondDate) {
   return firstDate > secondDate ? firstDate : secondDate;
 }
 
+export function clampDate(date, {startDate, endDate}) {
+  return getEarlierDate(getLaterDate(date, startDate), endDate);
+}
+
 export function getYear(date) {
   return date.slice(0, 4);
 }

@@ -3,6 +3,7 @@ import {
   addDays,
   addMonths,
   addYears,
+  clampDate,
   countDaysBetween,
   countFullMonthsBetween,
   getEarlierDate,
@@ -11,7 +12,7 @@ import {
 } from './calendar';
 
 export function isFormerStaff(staff, today) {
-  return Boolean(staff.endDate) && today > staff.endDate;
+  return isAfterEmployment(staff, today);
 }
 
 export function getEmploymentRange(staff) {
@@ -20,6 +21,15 @@ export function getEmploymentRange(staff) {
 
 export function isEmployedOn(staff, date) {
   return isInRange(date, getEmploymentRange(staff));
+}
+
+export function isAfterEmployment(staff, date) {
+  return date > getEmploymentRange(staff).endDate;
+}
+
+/** Returns the date nearest to `today` in `range`, then within the employment. */
+export function suggestDateInRange(staff, range, today) {
+  return clampDate(clampDate(today, range), getEmploymentRange(staff));
 }
 
 /** Returns `today`, or the last working day once that has passed. */

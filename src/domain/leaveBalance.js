@@ -1,5 +1,10 @@
 import {MIN_DATE} from '@constants/limits';
-import {countDaysInRange, intersectRanges, isInRange} from './calendar';
+import {
+  addDays,
+  countDaysInRange,
+  intersectRanges,
+  isInRange,
+} from './calendar';
 import {getEmploymentYear} from './employment';
 
 export function findLeaveOn(leaveEntries, date) {
@@ -42,6 +47,20 @@ export function calculateLeaveBalance({
     annualRemainingDays: entitlementDays - annualUsedDays,
     sickUsedDays: countUsedDays('sick'),
   };
+}
+
+/** Counts the annual leave after `date` in the employment year of `date`. */
+export function countAnnualDaysAfter(staff, leaveEntries, date) {
+  const range = {
+    ...getEmploymentYear(staff, date),
+    startDate: addDays(date, 1),
+  };
+  return leaveEntries
+    .filter(entry => entry.type === 'annual')
+    .reduce(
+      (sum, entry) => sum + countDaysInRange(intersectRanges(entry, range)),
+      0,
+    );
 }
 
 /** Returns the share of the entitlement that remains, from 0 to 1. */

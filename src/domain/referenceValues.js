@@ -23,6 +23,15 @@ export function applyBundledDefaults(storedValues) {
   );
 }
 
+/** Returns what the rest checks take. */
+export function createRestRules(referenceValues, weekStartDay) {
+  return {
+    dailyRestHours: referenceValues.dailyRestHours.value,
+    weeklyRestDays: referenceValues.weeklyRestDays.value,
+    weekStartDay,
+  };
+}
+
 export function isReviewDue({lastReviewed}, today) {
   return today > addMonths(lastReviewed, REVIEW_INTERVAL_MONTHS);
 }

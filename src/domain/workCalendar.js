@@ -81,6 +81,14 @@ export function getCalendarDay(workLog, date) {
   return getCalendarWeek(workLog, date).days.find(day => day.date === date);
 }
 
+/** Lists the days whose short rest starts or ends with one of `entries`. */
+export function listShortRestDays(workLog, entries) {
+  const dates = entries.flatMap(({date}) => [date, addDays(date, 1)]);
+  return [...new Set(dates)]
+    .map(date => getCalendarDay(workLog, date).workedDay)
+    .filter(day => day?.isShortRest);
+}
+
 /** Lists the unlogged dates of `week` on weekdays that the person often works. */
 export function listSuggestedDates({partitionsByYear}, week) {
   const listHistory = date =>

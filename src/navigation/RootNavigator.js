@@ -18,10 +18,13 @@ import StaffDetailScreen from '@screens/stack/staffDetail/StaffDetailScreen';
 import StaffFormScreen from '@screens/stack/staffForm/StaffFormScreen';
 import WorkEntryFormScreen from '@screens/stack/workEntryForm/WorkEntryFormScreen';
 import {ROUTES} from './routes';
+import StaffGuard from './StaffGuard';
 import TabNavigator from './TabNavigator';
 import {useReminderNavigation} from './useReminderNavigation';
 
 const Stack = createNativeStackNavigator();
+
+const renderStaffGuard = props => <StaffGuard {...props} />;
 
 export default function RootNavigator() {
   const {colors, direction, scheme} = useTheme();
@@ -49,21 +52,29 @@ export default function RootNavigator() {
         {isLedgerOpen ? (
           <>
             <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
-            <Stack.Screen
-              name={ROUTES.staffDetail}
-              component={StaffDetailScreen}
-            />
-            <Stack.Screen name={ROUTES.staffForm} component={StaffFormScreen} />
-            <Stack.Screen
-              name={ROUTES.deadlineForm}
-              component={DeadlineFormScreen}
-            />
-            <Stack.Screen
-              name={ROUTES.workEntryForm}
-              component={WorkEntryFormScreen}
-            />
-            <Stack.Screen name={ROUTES.leaveForm} component={LeaveFormScreen} />
-            <Stack.Screen name={ROUTES.noteForm} component={NoteFormScreen} />
+            <Stack.Group screenLayout={renderStaffGuard}>
+              <Stack.Screen
+                name={ROUTES.staffDetail}
+                component={StaffDetailScreen}
+              />
+              <Stack.Screen
+                name={ROUTES.staffForm}
+                component={StaffFormScreen}
+              />
+              <Stack.Screen
+                name={ROUTES.deadlineForm}
+                component={DeadlineFormScreen}
+              />
+              <Stack.Screen
+                name={ROUTES.workEntryForm}
+                component={WorkEntryFormScreen}
+              />
+              <Stack.Screen
+                name={ROUTES.leaveForm}
+                component={LeaveFormScreen}
+              />
+              <Stack.Screen name={ROUTES.noteForm} component={NoteFormScreen} />
+            </Stack.Group>
             <Stack.Screen name={ROUTES.document} component={DocumentScreen} />
           </>
         ) : (

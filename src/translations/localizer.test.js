@@ -230,3 +230,11 @@ describe('records', () => {
     expect(formatEmployment(staff)).toContain('\u2068معلّم\u2069');
   });
 });
+
+test.each([
+  [2879, '47 h 59 min'],
+  [2880, '2 days'],
+  [59850, '41 days 13 h'],
+])('a rest of %i minutes reads %s', (restMinutes, expected) => {
+  expect(LOCALIZERS.en.formatRestDuration(restMinutes)).toBe(expected);
+});

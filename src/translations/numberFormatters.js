@@ -1,4 +1,4 @@
-import {MINUTES_PER_HOUR} from '@domain/calendar';
+import {MINUTES_PER_DAY, MINUTES_PER_HOUR} from '@domain/calendar';
 
 export function createNumberFormatters({t, localeTag}) {
   const decimalFormatter = new Intl.NumberFormat(localeTag, {
@@ -25,9 +25,23 @@ export function createNumberFormatters({t, localeTag}) {
     return t('format.hoursMinutes', {hours: formatNumber(hours), minutes});
   }
 
+  /** From two days on, minutes no longer matter and hours are hard to read. */
+  function formatRestDuration(totalMinutes) {
+    const count = Math.floor(totalMinutes / MINUTES_PER_DAY);
+    const hours = Math.floor(
+      (totalMinutes % MINUTES_PER_DAY) / MINUTES_PER_HOUR,
+    );
+    if (count < 2) {
+      return formatDuration(totalMinutes);
+    }
+    const days = t('units.days', {count});
+    return hours === 0 ? days : t('format.daysHours', {days, hours});
+  }
+
   return {
     formatNumber,
     formatDuration,
+    formatRestDuration,
     /** Some plural forms omit the number, and with it a minus sign. */
     formatDayCount: count =>
       count < 0

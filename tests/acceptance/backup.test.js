@@ -232,3 +232,18 @@ describe('a file that cannot be restored', () => {
     expect(listTexts()).toContain('The file is ready');
   });
 });
+
+test('a restore that cannot be saved says so and keeps the earlier records', async () => {
+  const phone = await openRestore();
+  await chooseFile(phone, createBackupText());
+  phone.fileSystem.setDiskFull(true);
+
+  await press('Replace records');
+
+  expect(getPageText()).toContain(
+    'Nothing was restored | The phone could not make room',
+  );
+  phone.fileSystem.setDiskFull(false);
+  await press('Retry');
+  expect((await readStoredLedger(phone)).staff).toEqual([ANA]);
+});

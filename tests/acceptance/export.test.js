@@ -1,8 +1,10 @@
+import {fireEvent} from '@testing-library/react-native';
 import {
   advanceSeconds,
   buildFullHousehold,
   buildShift,
   chooseOption,
+  getControl,
   getPageText,
   getTitle,
   getToastText,
@@ -15,6 +17,7 @@ import {
   openPerson,
   press,
   relaunchApp,
+  runAndSettle,
 } from '../support/appDriver';
 
 const NOTE_TEXT = 'Patient with the children';
@@ -181,4 +184,22 @@ test('exported files are cleared at the next launch', async () => {
   await relaunchApp(phone);
 
   expect(listPaths(phone, /\.pdf$/)).toEqual([]);
+});
+
+test('closing the sheet during an export shares nothing', async () => {
+  const phone = await openExportSheet();
+  const {generatePDF} = phone.pdf;
+  let finishPdf;
+  phone.pdf.generatePDF = options =>
+    new Promise(resolve => {
+      finishPdf = () => resolve(generatePDF(options));
+    });
+  await press('Export and share');
+
+  await runAndSettle(() => {
+    fireEvent.press(getControl('Close'));
+    finishPdf();
+  });
+
+  expect(listSharedFiles(phone)).toEqual([]);
 });

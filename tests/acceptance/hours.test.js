@@ -213,3 +213,31 @@ describe('a week', () => {
     expect(getTitle()).toBe('Sat 9 Jan 2027');
   });
 });
+
+describe('changing the date of a new entry', () => {
+  beforeEach(async () => {
+    await openHours([
+      buildShift('2027-01-08', '08:00-17:00'),
+      buildShift('2027-01-10', '08:00-17:00'),
+    ]);
+    await press('Add hours');
+  });
+
+  test('brings the usual times to an empty day', async () => {
+    await pickDateTime('Date', '2027-01-09');
+
+    expect(listLabels()).toEqual(
+      expect.arrayContaining(['Start: 08:00', 'End: 17:00']),
+    );
+  });
+
+  test('keeps times that the user chose', async () => {
+    await pickShiftTimes('18:00-21:00');
+
+    await pickDateTime('Date', '2027-01-09');
+
+    expect(listLabels()).toEqual(
+      expect.arrayContaining(['Start: 18:00', 'End: 21:00']),
+    );
+  });
+});

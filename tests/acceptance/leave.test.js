@@ -106,3 +106,12 @@ test('the balance renews when the app returns after the anniversary', async () =
 
   expect(listLabels()).toContain('Annual leave left: 30 of 30 days');
 });
+
+test('postponing leave past its last day keeps its length', async () => {
+  await openLeave([FIVE_DAYS]);
+  await press(/^3–7 Dec 2026/);
+
+  await pickDateTime('First day', '2027-03-01');
+
+  expect(listLabels()).toContain('Last day: 5 Mar 2027');
+});

@@ -122,3 +122,16 @@ describe('evaluation notes', () => {
     expect(listLabels()).not.toContain('Edit note, 5 Jan 2027');
   });
 });
+
+test('a double tap on a bin deletes one note only', async () => {
+  const olderNote = buildNote('2027-01-01', 'Finished the first aid course');
+  const phone = await openSegment('Notes', {
+    evaluationNotes: [NOTE, olderNote],
+  });
+
+  // The older note's bin moves under the finger after the first tap.
+  await press('Delete note, 5 Jan 2027');
+  await press('Delete note, 1 Jan 2027');
+
+  expect((await readStoredLedger(phone)).evaluationNotes).toEqual([olderNote]);
+});

@@ -222,3 +222,30 @@ describe('Fill week', () => {
     expect(getControl(/^Log \d days/)).toBeDisabled();
   });
 });
+
+describe('Fill week beside other entries', () => {
+  test('warns of a short rest that it causes on the next day', async () => {
+    const lateShifts = ['2026-12-24', '2026-12-31'].map(date =>
+      buildShift(date, '12:00-22:00'),
+    );
+    await openHours({
+      workEntries: [...lateShifts, buildShift('2027-01-08', '06:00-14:00')],
+    });
+
+    await press('Fill week');
+    expect(getPageText()).toContain('Fri 8 | Short rest (8 h)');
+    await press('Log 1 day');
+
+    expect(getToastText()).toContain('Short rest (8 h)');
+  });
+
+  test('shows the month that it filled', async () => {
+    await openHours({workEntries: [buildShift('2026-12-14', '08:00-17:00')]});
+    await press('Fill week');
+    await press('Previous week');
+
+    await press('Log 1 day');
+
+    expect(listTexts()).toContain('December 2026');
+  });
+});

@@ -1,4 +1,4 @@
-import {readJsonFile, writeJsonFile} from '@services/storage/jsonFile';
+import {readJsonFile} from '@services/storage/jsonFile';
 import {
   advanceSeconds,
   buildFullHousehold,
@@ -26,6 +26,7 @@ import {
   storeLedger,
   takeConsoleMessages,
 } from '../support/appDriver';
+import {writeJsonFile} from '../support/writeJsonFile';
 
 const DAMAGED_TITLE = 'Your records could not be read';
 const NOT_SAVED_TITLE = 'Your latest changes are not saved';

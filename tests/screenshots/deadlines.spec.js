@@ -1,4 +1,9 @@
-import {defineScene, loadHousehold, loadNewcomer, setLapsed} from './scenes';
+import {
+  defineScene,
+  loadHousehold,
+  loadStaffWithoutRecords,
+  setLapsed,
+} from './scenes';
 
 async function openNewDeadline(app) {
   await loadHousehold(app);
@@ -48,7 +53,7 @@ defineScene('deadline-form-visa @main', async app => {
 });
 
 defineScene('deadline-form-contract-free', async app => {
-  await loadNewcomer(app);
+  await loadStaffWithoutRecords(app);
   await app.press(
     'Maria Santos',
     app.t('deadlines.add'),

@@ -1,7 +1,7 @@
 import {
   defineScene,
   loadHousehold,
-  loadNewcomer,
+  loadStaffWithoutRecords,
   openSegment,
   scrollTo,
 } from './scenes';
@@ -44,7 +44,7 @@ defineScene('hours-future-days', async app => {
 });
 
 defineScene('hours-empty-month', async app => {
-  await loadNewcomer(app);
+  await loadStaffWithoutRecords(app);
   await openSegment(app, 'Maria Santos', 'hours');
 });
 

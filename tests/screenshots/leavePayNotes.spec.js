@@ -1,7 +1,7 @@
 import {
   defineScene,
   loadHousehold,
-  loadNewcomer,
+  loadStaffWithoutRecords,
   openSegment,
   setLapsed,
 } from './scenes';
@@ -11,8 +11,8 @@ async function openMaria(app, segment, changeLedger) {
   await openSegment(app, 'Maria Santos', segment);
 }
 
-async function openNewcomer(app, segment, options) {
-  await loadNewcomer(app, options);
+async function openEmptySegment(app, segment, options) {
+  await loadStaffWithoutRecords(app, options);
   await openSegment(app, 'Maria Santos', segment);
 }
 
@@ -24,7 +24,7 @@ async function enterLeaveAcrossAnniversary(app) {
 }
 
 defineScene('leave-current-year @main', app => openMaria(app, 'leave'));
-defineScene('leave-empty', app => openNewcomer(app, 'leave'));
+defineScene('leave-empty', app => openEmptySegment(app, 'leave'));
 
 defineScene('leave-past-year', async app => {
   await openMaria(app, 'leave');
@@ -46,7 +46,7 @@ defineScene('leave-across-anniversary', async app => {
 
 defineScene('pay-month @main', app => openMaria(app, 'pay'));
 defineScene('pay-rate-not-set', app =>
-  openNewcomer(app, 'pay', {state: 'pro', rate: null}),
+  openEmptySegment(app, 'pay', {state: 'pro', rate: null}),
 );
 
 defineScene('pay-custom-range', async app => {
@@ -62,14 +62,16 @@ defineScene('pay-hourly', async app => {
 });
 
 defineScene('pay-locked', async app => {
-  await openNewcomer(app, 'pay');
+  await openEmptySegment(app, 'pay');
   await app.press(app.t('actions.close'));
 });
 
 defineScene('notes-list @main', app => openMaria(app, 'notes'));
-defineScene('notes-empty', app => openNewcomer(app, 'notes', {state: 'pro'}));
+defineScene('notes-empty', app =>
+  openEmptySegment(app, 'notes', {state: 'pro'}),
+);
 defineScene('notes-read-only', app => openMaria(app, 'notes', setLapsed));
-defineScene('notes-locked', app => openNewcomer(app, 'notes'));
+defineScene('notes-locked', app => openEmptySegment(app, 'notes'));
 
 defineScene('notes-form', async app => {
   await openMaria(app, 'notes');

@@ -1,18 +1,18 @@
 import {
   defineScene,
   loadHousehold,
-  loadNewcomer,
+  loadStaffWithoutRecords,
   openSegment,
   setLapsed,
 } from './scenes';
 
 async function openPaywall(app, connection = 'online') {
-  await loadNewcomer(app);
+  await loadStaffWithoutRecords(app);
   await app.callPreview('setConnection', connection);
   await app.press(app.t('staff.add'));
 }
 
-async function subscribe(app, outcome) {
+async function purchaseSubscription(app, outcome) {
   await openPaywall(app);
   await app.callPreview('setPurchaseOutcome', outcome);
   await app.press(app.t('paywall.subscribe'));
@@ -21,9 +21,9 @@ async function subscribe(app, outcome) {
 defineScene('paywall-add-staff @main', openPaywall);
 defineScene('paywall-loading', app => openPaywall(app, 'slow'));
 defineScene('paywall-prices-unavailable', app => openPaywall(app, 'offline'));
-defineScene('paywall-purchasing', app => subscribe(app, 'timeout'));
-defineScene('paywall-pending', app => subscribe(app, 'pending'));
-defineScene('paywall-refused', app => subscribe(app, 'refused'));
+defineScene('paywall-purchasing', app => purchaseSubscription(app, 'timeout'));
+defineScene('paywall-pending', app => purchaseSubscription(app, 'pending'));
+defineScene('paywall-refused', app => purchaseSubscription(app, 'refused'));
 
 defineScene('paywall-timeout', async app => {
   await openPaywall(app, 'slow');
@@ -41,7 +41,7 @@ defineScene('paywall-terms', async app => {
 });
 
 defineScene('paywall-reminders', async app => {
-  await loadNewcomer(app);
+  await loadStaffWithoutRecords(app);
   await app.press(
     'Maria Santos',
     app.t('deadlines.add'),
@@ -50,12 +50,12 @@ defineScene('paywall-reminders', async app => {
 });
 
 defineScene('paywall-pay', async app => {
-  await loadNewcomer(app);
+  await loadStaffWithoutRecords(app);
   await openSegment(app, 'Maria Santos', 'pay');
 });
 
 defineScene('paywall-notes', async app => {
-  await loadNewcomer(app);
+  await loadStaffWithoutRecords(app);
   await openSegment(app, 'Maria Santos', 'notes');
   await app.press(app.t('paywall.unlock'));
 });

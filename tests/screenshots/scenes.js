@@ -39,7 +39,10 @@ export function setLapsed(ledger) {
 }
 
 /** Loads a free household of one person, who has no records yet. */
-export function loadNewcomer(app, {state = 'free', ...staffChanges} = {}) {
+export function loadStaffWithoutRecords(
+  app,
+  {state = 'free', ...staffChanges} = {},
+) {
   const clearRecords = ledger => {
     Object.assign(ledger, {
       deadlines: [],

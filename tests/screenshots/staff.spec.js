@@ -1,7 +1,7 @@
 import {
   defineScene,
   loadHousehold,
-  loadNewcomer,
+  loadStaffWithoutRecords,
   scrollTo,
   setLapsed,
 } from './scenes';
@@ -23,7 +23,7 @@ async function openProfileForm(app) {
 
 defineScene('staff-first-run @main');
 defineScene('staff-empty', app => app.reload());
-defineScene('staff-one-no-deadline', loadNewcomer);
+defineScene('staff-one-no-deadline', loadStaffWithoutRecords);
 defineScene('staff-many @main', loadHousehold);
 
 defineScene('staff-negative-leave-other-scripts', app =>
@@ -48,7 +48,7 @@ defineScene('staff-short-rests-sheet', async app => {
 });
 
 defineScene('staff-no-short-rests-sheet', async app => {
-  await loadNewcomer(app);
+  await loadStaffWithoutRecords(app);
   await app.press(app.t('overview.shortRests'));
 });
 
@@ -113,6 +113,6 @@ defineScene('detail-former', async app => {
 });
 
 defineScene('detail-long-name @main', async app => {
-  await loadNewcomer(app, {name: LONG_NAME});
+  await loadStaffWithoutRecords(app, {name: LONG_NAME});
   await app.press(LONG_NAME);
 });

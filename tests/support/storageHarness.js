@@ -1,8 +1,9 @@
 // Runs the real storage over the fake file system, under Jest's fake timers.
-import {readJsonFile, writeJsonFile} from '@services/storage/jsonFile';
+import {readJsonFile} from '@services/storage/jsonFile';
 import {createLedgerStorage} from '@services/storage/ledgerStorage';
 import {createFakeFileSystem} from '../../dev/fakeFileSystem';
 import {createSampleLedger} from '../../dev/sampleLedger';
+import {writeJsonFile} from './writeJsonFile';
 
 export const PLATFORMS = ['ios', 'android'];
 export const TODAY = '2027-01-10';

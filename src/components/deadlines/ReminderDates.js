@@ -5,7 +5,7 @@ import AppText from '@components/text/AppText';
 import Icon from '@components/text/Icon';
 import {RADII, SPACING} from '@constants/theme';
 import {getYear, toLocalDate} from '@domain/calendar';
-import {isEmployedOn} from '@domain/employment';
+import {isAfterEmployment} from '@domain/employment';
 import {listReminderDates, REMINDER_TIME} from '@domain/reminders';
 import {useLocalizer} from '@providers/LocalizationProvider';
 import {useServices} from '@providers/ServicesProvider';
@@ -19,9 +19,7 @@ export default function ReminderDates({expiryDate, staff}) {
   const reminders = listReminderDates(expiryDate, now);
 
   function renderReminder({offsetDays, date, isPast}) {
-    const isAfterEmployment =
-      date > staff.startDate && !isEmployedOn(staff, date);
-    const isSent = !isPast && !isAfterEmployment;
+    const isSent = !isPast && !isAfterEmployment(staff, date);
     const isThisYear = getYear(date) === getYear(toLocalDate(now));
     const skipReason = isPast
       ? 'reminders.passed'

@@ -20,8 +20,8 @@ export function formatDaysOff({workedWeek, isCurrent}, today, {t}) {
   return t(isCurrent ? `rest.${key}SoFar` : `rest.${key}`, {count});
 }
 
-export function formatRestBefore({restMinutes}, {t, formatDuration}) {
+export function formatRestBefore({restMinutes}, {t, formatRestDuration}) {
   return restMinutes === null
     ? t('rest.firstDay')
-    : t('rest.beforeDay', {duration: formatDuration(restMinutes)});
+    : t('rest.beforeDay', {duration: formatRestDuration(restMinutes)});
 }

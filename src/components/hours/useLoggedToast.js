@@ -1,7 +1,12 @@
 import {useDispatch, useStore} from 'react-redux';
+import {
+  getCalendarDay,
+  getCalendarWeek,
+  listShortRestDays,
+} from '@domain/workCalendar';
 import {useLocalizer} from '@providers/LocalizationProvider';
 import {useToast} from '@providers/ToastProvider';
-import {selectCalendarDay, selectCalendarWeek} from '@redux/selectors/work';
+import {selectWorkLog} from '@redux/selectors/work';
 import {deleteRecords} from '@redux/thunks/records';
 import {getDailyRestBadge} from './restBadges';
 import {formatRestBefore} from './hoursText';
@@ -18,13 +23,10 @@ export function useLoggedToast() {
   const showToast = useToast();
 
   function describeRest(records) {
-    const state = store.getState();
     const [{staffId, date}] = records;
-    const days = records.map(
-      record => selectCalendarDay(state, staffId, record.date).workedDay,
-    );
-    const shortDay = days.find(day => day.isShortRest);
-    const {workedWeek} = selectCalendarWeek(state, staffId, date);
+    const workLog = selectWorkLog(store.getState(), staffId);
+    const [shortDay] = listShortRestDays(workLog, records);
+    const {workedWeek} = getCalendarWeek(workLog, date);
     const warnings = [
       shortDay && getDailyRestBadge(shortDay, localizer).text,
       !workedWeek.meetsWeeklyRestMinimum && t('restResults.weeklyShort'),
@@ -32,10 +34,10 @@ export function useLoggedToast() {
     if (warnings.length > 0) {
       return {tone: 'warning', message: warnings.join(' · ')};
     }
-    const isOneDay = days.every(day => day.date === date);
+    const isOneDay = records.every(record => record.date === date);
     return {
       message: isOneDay
-        ? formatRestBefore(days[0], localizer)
+        ? formatRestBefore(getCalendarDay(workLog, date).workedDay, localizer)
         : t('restResults.weeklyOk'),
     };
   }

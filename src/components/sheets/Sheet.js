@@ -27,13 +27,17 @@ function moveAccessibilityFocus(elementRef) {
   }
 }
 
-/** `sheet` comes from useSheet. `footer` stays in view below the content. */
+/**
+ * `sheet` comes from useSheet. `footer` stays in view below the content.
+ * `isBusy` disables the content.
+ */
 export default function Sheet({
   sheet,
   title,
   titleVariant = 'title',
   leading,
   footer,
+  isBusy = false,
   children,
 }) {
   const styles = useStyles();
@@ -110,7 +114,7 @@ export default function Sheet({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}>
+            contentContainerStyle={[styles.content, isBusy && styles.busy]}>
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
@@ -140,6 +144,7 @@ const useStyles = createThemedStyles(({colors}) => ({
   },
   // A second tap must not repeat the action while the sheet slides away.
   closing: {pointerEvents: 'none'},
+  busy: {opacity: 0.5, pointerEvents: 'none'},
   header: {
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.sm,

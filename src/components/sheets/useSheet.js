@@ -1,5 +1,7 @@
 import {useCallback, useRef, useState} from 'react';
 
+const doNothing = () => {};
+
 /**
  * Controls a Sheet that its parent mounts to open and unmounts in `onClosed`.
  *
@@ -10,12 +12,13 @@ export function useSheet(onClosed) {
   const [isVisible, setIsVisible] = useState(true);
   const callbackRef = useRef(null);
 
-  const close = useCallback(() => setIsVisible(false), []);
-
+  // Only the first request counts: work that ends after Close starts nothing.
   const closeThen = useCallback(callback => {
-    callbackRef.current = callback;
+    callbackRef.current ??= callback ?? doNothing;
     setIsVisible(false);
   }, []);
+
+  const close = useCallback(() => closeThen(doNothing), [closeThen]);
 
   const handleHidden = () => {
     onClosed();

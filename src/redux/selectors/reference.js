@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {createRestRules} from '@domain/referenceValues';
 import {selectSettings} from './session';
 
 export const selectReferenceValues = state => state.ledger.referenceValues;
@@ -7,14 +8,6 @@ export const selectAnnualLeaveDays = state =>
   selectReferenceValues(state).annualLeaveDays.value;
 
 export const selectRestRules = createSelector(
-  [
-    state => selectReferenceValues(state).dailyRestHours.value,
-    state => selectReferenceValues(state).weeklyRestDays.value,
-    state => selectSettings(state).weekStartDay,
-  ],
-  (dailyRestHours, weeklyRestDays, weekStartDay) => ({
-    dailyRestHours,
-    weeklyRestDays,
-    weekStartDay,
-  }),
+  [selectReferenceValues, state => selectSettings(state).weekStartDay],
+  createRestRules,
 );

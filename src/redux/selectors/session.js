@@ -14,7 +14,7 @@ export const selectNotificationPermission = state =>
 export const selectIsLedgerOpen = state =>
   selectRecoveryStatus(state)?.stopReason === null;
 
-export const selectLanguage = state =>
+const selectLanguage = state =>
   resolveLanguage(
     selectSettings(state).language,
     selectSystemLocale(state).locales,

@@ -52,7 +52,7 @@ export const selectUsualShifts = createSelector(
   findMostFrequentShifts,
 );
 
-export const selectCalendarWeek = createSelector(
+const selectCalendarWeek = createSelector(
   [selectWorkLog, selectDate],
   getCalendarWeek,
 );

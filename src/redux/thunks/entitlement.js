@@ -2,16 +2,16 @@ import {waitForStore} from '@services/storeTimeout';
 import {storeAnswered} from '../slices/entitlementSlice';
 import {purchaseResultReceived} from '../slices/sessionSlice';
 
-const storeAnswer =
+const saveStoreAnswer =
   answer =>
   (dispatch, getState, {clock}) => {
     const checkedAt = clock.getCurrentTime().toISOString();
     dispatch(storeAnswered({answer, checkedAt}));
   };
 
-const storePurchaseResult = entitlement => dispatch => {
+const savePurchaseResult = entitlement => dispatch => {
   dispatch(purchaseResultReceived());
-  dispatch(storeAnswer(entitlement));
+  dispatch(saveStoreAnswer(entitlement));
 };
 
 export const refreshEntitlement =
@@ -26,7 +26,7 @@ export const refreshEntitlement =
         await billing.getProducts();
       }
       if (getState().session.purchaseResultCount === purchaseResultCount) {
-        dispatch(storeAnswer(answer));
+        dispatch(saveStoreAnswer(answer));
       }
     } catch {
       // The store is unreachable, so the stored entitlement stays in force.
@@ -47,7 +47,7 @@ export const purchaseProduct =
   productId =>
   (dispatch, getState, {billing}) => {
     const purchase = billing.purchase(productId).then(entitlement => {
-      dispatch(storePurchaseResult(entitlement));
+      dispatch(savePurchaseResult(entitlement));
       return 'purchased';
     });
     return waitForStore(purchase).catch(error => error.code ?? 'unavailable');
@@ -62,7 +62,7 @@ export const restorePurchases =
         dispatch(refreshEntitlement());
         return 'nothingToRestore';
       }
-      dispatch(storePurchaseResult(entitlement));
+      dispatch(savePurchaseResult(entitlement));
       return 'restored';
     });
     return waitForStore(restoration).catch(

@@ -9,6 +9,7 @@ import {
 import {selectIsAllowed} from '../selectors/staff';
 import {ledgerReplaced} from '../slices/ledgerActions';
 import {startFreshLedger} from './lifecycle';
+import {persistLedger} from './storage';
 
 /** Resolves to `{paths, type}` for the share sheet. */
 export const createExportFiles =
@@ -31,13 +32,14 @@ export const createBackupFile =
 
 /**
  * Replaces every record with `records`. The entitlement belongs to this phone's
- * store account, so it is kept.
+ * store account, so it is kept. Rejects, and changes nothing, if the save fails.
  */
 export const replaceRecords = records => async (dispatch, getState) => {
   if (!selectIsLedgerOpen(getState())) {
     await dispatch(startFreshLedger());
   }
-  const {entitlement, settings} = selectLedger(getState());
+  const previousLedger = selectLedger(getState());
+  const {entitlement, settings} = previousLedger;
   dispatch(
     ledgerReplaced({
       ...records,
@@ -45,4 +47,8 @@ export const replaceRecords = records => async (dispatch, getState) => {
       settings: {...settings, ...records.settings, firstLaunchDone: true},
     }),
   );
+  if (!(await dispatch(persistLedger()))) {
+    dispatch(ledgerReplaced(previousLedger));
+    throw new Error('The restored ledger could not be saved.');
+  }
 };

@@ -1,4 +1,5 @@
 import {toLocalDate} from '@domain/calendar';
+import {readFileBytes} from '../fileBytes';
 import {PICKED_COPY_NAME} from '../sharedFiles';
 import {createBackupError} from './backupError';
 import {checkBackupSize, parseBackup, serializeBackup} from './backupFormat';
@@ -59,12 +60,7 @@ export function createBackupFiles({
     try {
       // Some Android providers report no size for the original.
       checkBackupSize((await fileSystem.stat(path)).size);
-      const base64 = await fileSystem.readFile(path, 'base64');
-      // On iOS, a file that cannot be opened resolves without contents.
-      if (typeof base64 !== 'string') {
-        throw new Error(`readFile returned no contents for path ${path}`);
-      }
-      return atob(base64);
+      return await readFileBytes(fileSystem, path);
     } finally {
       // A copy that remains is removed by clearFiles at the next launch.
       const directory = path.slice(0, path.lastIndexOf('/'));

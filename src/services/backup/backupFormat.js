@@ -3,8 +3,8 @@ import {PARTITIONED_COLLECTIONS} from '@domain/partitions';
 import {decodeUtf8, encodeUtf8} from '../utf8';
 import {createBackupError} from './backupError';
 
-export const BACKUP_FORMAT = 'sijil-backup';
-export const BACKUP_FORMAT_VERSION = 1;
+const BACKUP_FORMAT = 'sijil-backup';
+const BACKUP_FORMAT_VERSION = 1;
 export const MAX_BACKUP_BYTES = 25 * 1024 * 1024;
 
 /** Returns the JSON of the object or array `value`, without its brackets. */

@@ -24,6 +24,7 @@ import {
 } from '@domain/leaveBalance';
 import {listRecordsInRange} from '@domain/partitions';
 import {estimatePay} from '@domain/payEstimate';
+import {createRestRules} from '@domain/referenceValues';
 import {countRestDaysUntil, summarizeWork} from '@domain/workSummary';
 import {mapInChunks} from '../mapInChunks';
 
@@ -73,11 +74,10 @@ function describeWeek(week, monthRange, today) {
 
 function listMonths(request, staff, workRange) {
   const {ledger, includesPay, today, onProgress} = request;
-  const restRules = {
-    dailyRestHours: ledger.referenceValues.dailyRestHours.value,
-    weeklyRestDays: ledger.referenceValues.weeklyRestDays.value,
-    weekStartDay: ledger.settings.weekStartDay,
-  };
+  const restRules = createRestRules(
+    ledger.referenceValues,
+    ledger.settings.weekStartDay,
+  );
   // A week that spans two months is listed in both and counted in the first.
   let lastCountedWeekStart = '';
 

@@ -55,7 +55,10 @@ export function createMonthSection({staff, months, pay}, localizer) {
   });
   const blocks = groupMonthsByYear(months)
     .filter(([, yearMonths]) =>
-      yearMonths.some(month => month.workedDayCount > 0),
+      yearMonths.some(
+        month =>
+          month.workedDayCount > 0 || (showsPay && month.pay.amountCents > 0),
+      ),
     )
     .map(([, yearMonths]) => ({
       table: createTable(t, columns, yearMonths.map(createRow)),
@@ -86,6 +89,7 @@ export function createLogBlockBuilder({staff}, localizer) {
   const results = t('restResults', {returnObjects: true});
   const listSeparator = t('format.listSeparator');
   const formatDuration = memoize(localizer.formatDuration);
+  const formatRest = memoize(localizer.formatRestDuration);
   const formatShift = memoize(
     entry => {
       const times = preventLineBreaks(formatTimeRange(entry));
@@ -111,7 +115,7 @@ export function createLogBlockBuilder({staff}, localizer) {
         entries.map(formatShift).join(listSeparator),
         breakMinutes > 0 ? formatDuration(breakMinutes) : NO_VALUE,
         formatDuration(workMinutes),
-        restMinutes === null ? NO_VALUE : formatDuration(restMinutes),
+        restMinutes === null ? NO_VALUE : formatRest(restMinutes),
         isShortRest ? createBadge(results.shortRest, 'warning') : results.ok,
       ],
       details: entries.map(entry => entry.note),

@@ -235,3 +235,9 @@ describe.each(['csv', 'pdf'])('format %s', format => {
     await expect(createFiles({format})).rejects.toMatchObject({code: 'failed'});
   });
 });
+
+test('the PDF lists paid months that have no hours, so that its total adds up', async () => {
+  const html = await exportHtml({});
+
+  expect(html).toContain('July 2024');
+});

@@ -12,7 +12,7 @@ describe.each(['ios', 'android'])('presses on %s', platform => {
   let notifications;
   let listener;
 
-  async function subscribe() {
+  async function createPressListener() {
     const unsubscribe = subscribeToPresses(notifications, listener);
     await flushEvents();
     return unsubscribe;
@@ -26,7 +26,7 @@ describe.each(['ios', 'android'])('presses on %s', platform => {
   test.each(['foreground', 'background'])(
     'reports a press from the %s once',
     async appState => {
-      await subscribe();
+      await createPressListener();
 
       await notifications.pressNotification(NOTIFICATION, {appState});
 
@@ -37,14 +37,14 @@ describe.each(['ios', 'android'])('presses on %s', platform => {
   test('reports the press that launched the app once', async () => {
     await notifications.pressNotification(NOTIFICATION, {appState: 'closed'});
 
-    await subscribe();
+    await createPressListener();
 
     expect(listener.mock.calls).toEqual(EXPECTED_CALLS);
   });
 
   test('reports a later press after the one that launched the app', async () => {
     await notifications.pressNotification(NOTIFICATION, {appState: 'closed'});
-    await subscribe();
+    await createPressListener();
 
     await notifications.pressNotification({
       id: 'contract-7',
@@ -55,11 +55,11 @@ describe.each(['ios', 'android'])('presses on %s', platform => {
   });
 
   test('does not repeat a press for a later subscription', async () => {
-    const unsubscribe = await subscribe();
+    const unsubscribe = await createPressListener();
     await notifications.pressNotification(NOTIFICATION);
     unsubscribe();
 
-    await subscribe();
+    await createPressListener();
 
     expect(listener.mock.calls).toEqual(EXPECTED_CALLS);
   });
@@ -67,7 +67,7 @@ describe.each(['ios', 'android'])('presses on %s', platform => {
   test.each(['foreground', 'background'])(
     'ignores the %s after unsubscribe',
     async appState => {
-      const unsubscribe = await subscribe();
+      const unsubscribe = await createPressListener();
       unsubscribe();
 
       await notifications.pressNotification(NOTIFICATION, {appState});

@@ -1,8 +1,12 @@
 // The in-memory index of the ledger directory: its commits, and how many of
 // them name each file. With it, a prune neither lists nor reads the directory.
-import {dropExpiredCommits, getNextPruneDelay, thinCommits} from './retention';
+import {
+  dropExpiredCommits,
+  getNextPruneDelay,
+  downsampleCommits,
+} from './retention';
 
-// Above this size of files that only earlier commits name, commits are thinned.
+// Above this size of files that only earlier commits name, commits are downsampled.
 // It keeps the directory within Android's backup quota.
 const MAX_SUPERSEDED_BYTES = 4000000;
 
@@ -74,7 +78,7 @@ export function createCommitHistory(clock) {
     }
     retainCommits(dropExpiredCommits(commits, now));
     if (referencedByteCount - currentByteCount > MAX_SUPERSEDED_BYTES) {
-      retainCommits(thinCommits(commits));
+      retainCommits(downsampleCommits(commits));
     }
     return [...unreferencedNames];
   }

@@ -1,5 +1,6 @@
 import {createFakeFileSystem} from '../../../dev/fakeFileSystem';
-import {readJsonFile, writeJsonFile} from './jsonFile';
+import {writeJsonFile} from '../../../tests/support/writeJsonFile';
+import {readJsonFile} from './jsonFile';
 
 function createFile(platform) {
   const fileSystem = createFakeFileSystem({platform});

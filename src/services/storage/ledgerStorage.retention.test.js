@@ -214,7 +214,7 @@ describe('the large ledger', () => {
     },
   );
 
-  test('loses at most 65 s of thinned commits in a power cut', async () => {
+  test('loses at most 65 s of downsampled commits in a power cut', async () => {
     const harness = await createSavedHarness(largeLedger);
     const ledgers = await saveRepeatedly(harness, largeLedger, {
       saveCount: 100,

@@ -3,7 +3,7 @@
 import {isPartitionName} from './fileNames';
 import {stringifyAsciiJson} from './jsonFile';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const LIST_FIELDS = ['staff', 'deadlines', 'leaveEntries'];
 const OBJECT_FIELDS = ['referenceValues', 'entitlement', 'settings'];

@@ -7,7 +7,7 @@ export const RETENTION_MS = 60000;
 
 const MIN_COMMIT_COUNT = 2;
 const PRUNE_MARGIN_MS = 1000;
-const MAX_THINNED_GAP_MS = 5000;
+const MAX_DOWNSAMPLED_GAP_MS = 5000;
 
 function findNewestFlushedIndex(commits, now) {
   return commits
@@ -25,17 +25,17 @@ export function dropExpiredCommits(commits, now) {
 }
 
 /**
- * Drops each commit whose neighbours are at most `MAX_THINNED_GAP_MS` apart,
+ * Drops each commit whose neighbours are at most `MAX_DOWNSAMPLED_GAP_MS` apart,
  * except the oldest and the newest two.
  */
-export function thinCommits(commits) {
+export function downsampleCommits(commits) {
   const retainedCommits = [];
   commits.forEach((commit, index) => {
     const isRedundant =
       index > 0 &&
       index < commits.length - MIN_COMMIT_COUNT &&
       commits[index + 1].writtenAt - retainedCommits.at(-1).writtenAt <=
-        MAX_THINNED_GAP_MS;
+        MAX_DOWNSAMPLED_GAP_MS;
     if (!isRedundant) {
       retainedCommits.push(commit);
     }

@@ -78,7 +78,11 @@ export default function ExportSheet({staff, onClosed}) {
   );
 
   return (
-    <Sheet sheet={sheet} title={t('export.title')} footer={footer}>
+    <Sheet
+      sheet={sheet}
+      title={t('export.title')}
+      footer={footer}
+      isBusy={isBusy}>
       <ChipField
         label={t('export.format')}
         hint={t(`export.formatHints.${format}`)}

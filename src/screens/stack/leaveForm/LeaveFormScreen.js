@@ -1,4 +1,4 @@
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 import FormScreen from '@components/forms/FormScreen';
 import {useForm} from '@components/forms/useForm';
 import {useRecordDeletion} from '@components/forms/useRecordDeletion';
@@ -6,32 +6,29 @@ import ChipField from '@components/inputs/ChipField';
 import DateRangeFields from '@components/inputs/DateRangeFields';
 import TextField from '@components/inputs/TextField';
 import {LEAVE_TYPES} from '@constants/options';
-import {ROUTES} from '@navigation/routes';
 import {useLocalizer} from '@providers/LocalizationProvider';
-import {selectToday} from '@redux/selectors/session';
 import {saveRecord} from '@redux/thunks/records';
+import {setDetailParams} from '../setDetailParams';
 import LeavePreview from './LeavePreview';
 
+/** The params are `{staffId, entry}` to edit, or `{staffId, date}` to add. */
 export default function LeaveFormScreen({navigation, route}) {
-  const {staffId, entry} = route.params;
+  const {staffId, entry, date} = route.params;
   const {t} = useLocalizer();
   const dispatch = useDispatch();
-  const today = useSelector(selectToday);
   const form = useForm({
     initialValues: {
       type: entry?.type ?? 'annual',
-      startDate: entry?.startDate ?? today,
-      endDate: entry?.endDate ?? today,
+      startDate: entry?.startDate ?? date,
+      endDate: entry?.endDate ?? date,
       note: entry?.note ?? '',
     },
     save: values =>
       dispatch(saveRecord('leaveEntries', entry ?? {staffId}, values)),
-    onSaved: ({record}) =>
-      navigation.popTo(
-        ROUTES.staffDetail,
-        {leaveDate: record.startDate},
-        {merge: true},
-      ),
+    onSaved({record}) {
+      setDetailParams(navigation, {leaveDate: record.startDate});
+      navigation.goBack();
+    },
   });
   const handleDelete = useRecordDeletion('leaveEntries', entry, form);
   const {type, startDate, endDate} = form.values;

@@ -6,7 +6,7 @@ import Banner from '@components/feedback/Banner';
 import Stack from '@components/layout/Stack';
 import AppText from '@components/text/AppText';
 import {LEAVE_APPEARANCE} from '@constants/leaveAppearance';
-import {isEmployedOn, listEmploymentYears} from '@domain/employment';
+import {isAfterEmployment, listEmploymentYears} from '@domain/employment';
 import {calculateLeaveBalance} from '@domain/leaveBalance';
 import {listRecordsInRange} from '@domain/partitions';
 import {validateLeaveEntry} from '@domain/recordValidation';
@@ -17,9 +17,7 @@ import {selectWorkLog} from '@redux/selectors/work';
 function listWarnings({staff, partitionsByYear}, entry) {
   return [
     entry.startDate < staff.startDate && 'beforeStart',
-    entry.endDate > staff.startDate &&
-      !isEmployedOn(staff, entry.endDate) &&
-      'afterEnd',
+    isAfterEmployment(staff, entry.endDate) && 'afterEnd',
     listRecordsInRange(partitionsByYear, entry).length > 0 && 'hasWork',
   ].filter(Boolean);
 }

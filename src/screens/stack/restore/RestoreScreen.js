@@ -58,9 +58,17 @@ export default function RestoreScreen({navigation}) {
   }
 
   async function handleUndo() {
-    await dispatch(replaceRecords(step.replacedLedger));
-    setStep({name: 'choose'});
-    showToast({title: t('restore.undone')});
+    try {
+      await dispatch(replaceRecords(step.replacedLedger));
+      setStep({name: 'choose'});
+      showToast({title: t('restore.undone')});
+    } catch {
+      showToast({
+        tone: 'danger',
+        title: t('toasts.undoFailed'),
+        message: t('restore.errors.notWritten'),
+      });
+    }
   }
 
   // After a restore from the recovery screen, there is no screen to go back to.

@@ -46,10 +46,6 @@ function StaffDetail({navigation, route}) {
     }
   }
 
-  // The screen stays mounted for a moment after its person is deleted.
-  if (!staff) {
-    return <Screen />;
-  }
   return (
     <Screen
       header={

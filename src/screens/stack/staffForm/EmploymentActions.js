@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 import ActionRow from '@components/cards/ActionRow';
 import RowGroup from '@components/cards/RowGroup';
-import {ROUTES} from '@navigation/routes';
+
 import {useLocalizer} from '@providers/LocalizationProvider';
 import {useToast} from '@providers/ToastProvider';
 import {deleteStaff, setEmploymentEnd} from '@redux/thunks/staff';
@@ -35,8 +35,7 @@ export default function EmploymentActions({staff, form}) {
   }
 
   function handleDelete() {
-    form.isFinishedRef.current = true;
-    navigation.popTo(ROUTES.tabs);
+    // StaffGuard closes this person's screens.
     dispatch(deleteStaff(staff.id));
     showToast({title: t('deleteStaff.done', {name: isolateText(staff.name)})});
   }

@@ -9,8 +9,9 @@ import {useSheet} from '@components/sheets/useSheet';
 import AppText from '@components/text/AppText';
 import {getLaterDate} from '@domain/calendar';
 import {calculateServiceLength} from '@domain/employment';
+import {countAnnualDaysAfter} from '@domain/leaveBalance';
 import {useLocalizer} from '@providers/LocalizationProvider';
-import {selectLeaveBalance} from '@redux/selectors/leave';
+import {selectLeaveBalance, selectLeaveEntries} from '@redux/selectors/leave';
 import {selectToday} from '@redux/selectors/session';
 import {setEmploymentEnd} from '@redux/thunks/staff';
 
@@ -30,6 +31,12 @@ export default function EndEmploymentSheet({staff, onSaved, onClosed}) {
   const {annualRemainingDays} = useSelector(state =>
     selectLeaveBalance(state, staff.id, endDate),
   );
+
+  // Leave that is booked for later has not been taken by the last working day.
+  const laterDays = useSelector(state =>
+    countAnnualDaysAfter(staff, selectLeaveEntries(state, staff.id), endDate),
+  );
+  const remainingDays = annualRemainingDays + laterDays;
 
   return (
     <Sheet
@@ -52,9 +59,15 @@ export default function EndEmploymentSheet({staff, onSaved, onClosed}) {
           />
           <DetailRow
             label={t('employment.leaveLeft')}
-            value={formatDayCount(annualRemainingDays)}
-            valueColor={annualRemainingDays < 0 ? 'dangerText' : 'textPrimary'}
+            value={formatDayCount(remainingDays)}
+            valueColor={remainingDays < 0 ? 'dangerText' : 'textPrimary'}
           />
+          {laterDays > 0 && (
+            <DetailRow
+              label={t('employment.bookedLater')}
+              value={formatDayCount(laterDays)}
+            />
+          )}
         </Card>
       )}
       <AppText color="textSecondary">{t('employment.endEffect')}</AppText>

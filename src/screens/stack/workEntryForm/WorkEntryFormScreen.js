@@ -1,4 +1,4 @@
-import {useDispatch, useStore} from 'react-redux';
+import {shallowEqual, useDispatch, useStore} from 'react-redux';
 import Button from '@components/buttons/Button';
 import FormScreen from '@components/forms/FormScreen';
 import {useForm} from '@components/forms/useForm';
@@ -11,6 +11,7 @@ import {useLocalizer} from '@providers/LocalizationProvider';
 import {useToast} from '@providers/ToastProvider';
 import {selectSuggestedShift} from '@redux/selectors/work';
 import {saveRecord} from '@redux/thunks/records';
+import {setDetailParams} from '../setDetailParams';
 import WorkEntryPreview from './WorkEntryPreview';
 
 /** The params are `{staffId, entry}` to edit, or `{staffId, date}` to add. */
@@ -20,12 +21,12 @@ export default function WorkEntryFormScreen({navigation, route}) {
   const dispatch = useDispatch();
   const showToast = useToast();
   const store = useStore();
+  const getSuggestedValues = shiftDate =>
+    toShiftValues(selectSuggestedShift(store.getState(), staffId, shiftDate));
   const form = useForm({
     initialValues: {
       date: initialDate,
-      ...toShiftValues(
-        entry ?? selectSuggestedShift(store.getState(), staffId, initialDate),
-      ),
+      ...(entry ? toShiftValues(entry) : getSuggestedValues(initialDate)),
       note: entry?.note ?? '',
     },
     save: values =>
@@ -35,20 +36,24 @@ export default function WorkEntryFormScreen({navigation, route}) {
   const handleDelete = useRecordDeletion('workEntries', entry, form);
   const {date, start, end, breakMinutes} = form.values;
 
-  /** Hours shows the month of the saved entry. */
+  /** Times that the user has not changed follow the new date's suggestion. */
+  function handleDateChange(newDate) {
+    const followsSuggestion =
+      !entry &&
+      shallowEqual({start, end, breakMinutes}, getSuggestedValues(date));
+    form.changeValues({
+      date: newDate,
+      ...(followsSuggestion && getSuggestedValues(newDate)),
+    });
+  }
+
   function handleSaved({record}) {
-    if (navigation.getState().routes.at(-2).name === ROUTES.staffDetail) {
-      navigation.popTo(
-        ROUTES.staffDetail,
-        {hoursDate: record.date},
-        {merge: true},
-      );
-    } else {
-      navigation.goBack();
-    }
+    setDetailParams(navigation, {hoursDate: record.date});
+    navigation.goBack();
   }
 
   function handleAnotherShift({record}) {
+    setDetailParams(navigation, {hoursDate: record.date});
     navigation.replace(ROUTES.workEntryForm, {staffId, date: record.date});
     showToast({title: t('hours.shiftSaved')});
   }
@@ -58,7 +63,11 @@ export default function WorkEntryFormScreen({navigation, route}) {
       title={t(entry ? 'hours.edit' : 'hours.add')}
       form={form}
       onDelete={handleDelete}>
-      <DateTimeField {...form.getFieldProps('date')} label={t('fields.date')} />
+      <DateTimeField
+        {...form.getFieldProps('date')}
+        label={t('fields.date')}
+        onChange={handleDateChange}
+      />
       <ShiftFields
         shift={form.values}
         timeError={form.getFieldProps('end').error}

@@ -16,9 +16,9 @@ import {RADII} from '@constants/theme';
 import {ROUTES} from '@navigation/routes';
 import {useLocalizer} from '@providers/LocalizationProvider';
 import {selectIsAllowed} from '@redux/selectors/staff';
-import LeaveGlance from './LeaveGlance';
+import LeaveSummary from './LeaveSummary';
 import LogTodayButton from './LogTodayButton';
-import NextDeadlineGlance from './NextDeadlineGlance';
+import NextDeadlineSummary from './NextDeadlineSummary';
 
 function StaffCard({staff}) {
   const {t, formatEmployment, formatList} = useLocalizer();
@@ -47,11 +47,11 @@ function StaffCard({staff}) {
       </Touchable>
       <Divider />
       <Columns>
-        <NextDeadlineGlance
+        <NextDeadlineSummary
           staff={staff}
           onPress={() => openSegment('deadlines')}
         />
-        <LeaveGlance staff={staff} onPress={() => openSegment('leave')} />
+        <LeaveSummary staff={staff} onPress={() => openSegment('leave')} />
       </Columns>
       {isEditable ? (
         <LogTodayButton staff={staff} />

@@ -6,6 +6,7 @@ import ReminderBanner from '@components/feedback/ReminderBanner';
 import {ROUTES} from '@navigation/routes';
 import {useLocalizer} from '@providers/LocalizationProvider';
 import {useAccessGate} from '@providers/PaywallProvider';
+import {useToast} from '@providers/ToastProvider';
 import {
   selectShowsReminderBanner,
   selectStaffDeadlines,
@@ -18,6 +19,7 @@ import RenewSheet from './RenewSheet';
 export default function DeadlinesSegment({staff}) {
   const {t} = useLocalizer();
   const openForm = useOpenForm(ROUTES.deadlineForm, staff.id);
+  const showToast = useToast();
   const runWithAccess = useAccessGate(staff.id);
   const deadlines = useSelector(state => selectStaffDeadlines(state, staff.id));
   const showsReminderBanner = useSelector(state =>
@@ -25,11 +27,17 @@ export default function DeadlinesSegment({staff}) {
   );
   const [renewedDeadline, setRenewedDeadline] = useState(null);
 
+  function handleEdit(deadline) {
+    // Undoing a renewal under the open form would leave the form out of date.
+    showToast(null);
+    openForm({deadline});
+  }
+
   const renderDeadline = ({item: deadline}) => (
     <DeadlineCard
       deadline={deadline}
       staff={staff}
-      onEdit={() => openForm({deadline})}
+      onEdit={() => handleEdit(deadline)}
       onRenew={() =>
         runWithAccess('editRecords', () => setRenewedDeadline(deadline))
       }

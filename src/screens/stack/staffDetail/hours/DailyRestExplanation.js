@@ -18,7 +18,7 @@ export default function DailyRestExplanation({workedDay}) {
   const {dailyRestHours} = useSelector(selectRestRules);
   const {previousEntry, entries} = workedDay;
 
-  const formatMoment = (date, time) =>
+  const formatDateTime = (date, time) =>
     t('format.dateTime', {
       date: formatDate(date, 'weekdayDayMonth'),
       time: formatTime(time),
@@ -34,7 +34,7 @@ export default function DailyRestExplanation({workedDay}) {
       {previousEntry && (
         <DetailRow
           label={t('rest.previousEnd')}
-          value={formatMoment(
+          value={formatDateTime(
             addDays(previousEntry.date, isOvernight(previousEntry) ? 1 : 0),
             previousEntry.end,
           )}
@@ -42,7 +42,7 @@ export default function DailyRestExplanation({workedDay}) {
       )}
       <DetailRow
         label={t('rest.nextStart')}
-        value={formatMoment(workedDay.date, entries[0].start)}
+        value={formatDateTime(workedDay.date, entries[0].start)}
       />
       <DetailRow
         label={t('rest.referenceValue')}

@@ -25,7 +25,12 @@ function listEntryValues({dates, shifts}) {
   return dates.flatMap(date => shifts.map(shift => ({...shift, date})));
 }
 
-export default function FillWeekSheet({staffId, initialDate, onClosed}) {
+export default function FillWeekSheet({
+  staffId,
+  initialDate,
+  onLogged,
+  onClosed,
+}) {
   const localizer = useLocalizer();
   const {t, formatDateRange} = localizer;
   const dispatch = useDispatch();
@@ -55,6 +60,7 @@ export default function FillWeekSheet({staffId, initialDate, onClosed}) {
   );
 
   function handleSaved({records}) {
+    onLogged(records);
     sheet.closeThen(() =>
       showLoggedToast(t('fillWeek.done', {count: dates.length}), records),
     );
@@ -113,7 +119,7 @@ export default function FillWeekSheet({staffId, initialDate, onClosed}) {
         shifts={shifts}
         onChange={changedShifts => form.changeValues({shifts: changedShifts})}
       />
-      <FillWeekPreview workLog={workLog} week={week} entries={entries ?? []} />
+      <FillWeekPreview workLog={workLog} entries={entries ?? []} />
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import EmptyState from '@components/feedback/EmptyState';
 import MonthSwitcher from '@components/inputs/MonthSwitcher';
 import Columns from '@components/layout/Columns';
 import {getEarlierDate, getMonthRange, isInRange} from '@domain/calendar';
-import {getLatestEmploymentDate} from '@domain/employment';
+import {getLatestEmploymentDate, suggestDateInRange} from '@domain/employment';
 import {ROUTES} from '@navigation/routes';
 import {useLocalizer} from '@providers/LocalizationProvider';
 import {useAccessGate} from '@providers/PaywallProvider';
@@ -44,10 +44,14 @@ export default function HoursSegment({staff}) {
     date => runWithAccess('editRecords', () => setFillDate(date)),
     [runWithAccess],
   );
-  const handleAdd = () =>
-    openForm({
-      date: isInRange(latestDate, month) ? latestDate : month.startDate,
-    });
+  const suggestedDate = suggestDateInRange(staff, month, today);
+  const hasStarted = staff.startDate <= today;
+
+  function handleLogged(entries) {
+    if (!entries.some(({date}) => isInRange(date, month))) {
+      navigation.setParams({hoursDate: entries[0].date});
+    }
+  }
 
   const renderWeek = ({item: week}) => (
     <WeekCard
@@ -103,19 +107,19 @@ export default function HoursSegment({staff}) {
           />
         }
         buttons={[
-          <Button
-            key="fill"
-            variant="outline"
-            title={t('fillWeek.action')}
-            onPress={() =>
-              openFillWeek(getEarlierDate(month.endDate, latestDate))
-            }
-          />,
+          hasStarted && (
+            <Button
+              key="fill"
+              variant="outline"
+              title={t('fillWeek.action')}
+              onPress={() => openFillWeek(getEarlierDate(suggestedDate, today))}
+            />
+          ),
           <Button
             key="add"
             icon="plus"
             title={t('hours.add')}
-            onPress={handleAdd}
+            onPress={() => openForm({date: suggestedDate})}
           />,
         ]}
       />
@@ -137,6 +141,7 @@ export default function HoursSegment({staff}) {
         <FillWeekSheet
           staffId={staff.id}
           initialDate={fillDate}
+          onLogged={handleLogged}
           onClosed={() => setFillDate(null)}
         />
       )}

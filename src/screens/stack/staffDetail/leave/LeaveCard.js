@@ -8,14 +8,18 @@ import {SPACING} from '@constants/theme';
 import {useLocalizer} from '@providers/LocalizationProvider';
 import {isolateText} from '@translations/recordFormatters';
 
+const MAX_INLINE_NOTE_LENGTH = 40;
+
 /** `daysInYear` is less than the entry's days when it crosses an anniversary. */
 export default function LeaveCard({entry, daysInYear, onPress}) {
   const {t, formatDateRange, formatDayCount, formatList} = useLocalizer();
   const dates = formatDateRange(entry);
   const type = t(`leaveTypes.${entry.type}`);
-  const subtitle = entry.note
-    ? t('format.pair', {first: type, second: isolateText(entry.note)})
-    : type;
+  const hasLongNote = entry.note?.length > MAX_INLINE_NOTE_LENGTH;
+  const subtitle =
+    entry.note && !hasLongNote
+      ? t('format.pair', {first: type, second: isolateText(entry.note)})
+      : type;
   const days = formatDayCount(daysInYear);
   const splitNote =
     daysInYear < entry.days &&
@@ -23,7 +27,11 @@ export default function LeaveCard({entry, daysInYear, onPress}) {
 
   return (
     <Card
-      label={formatList([dates, subtitle, days, splitNote].filter(Boolean))}
+      label={formatList(
+        [dates, subtitle, days, splitNote, hasLongNote && entry.note].filter(
+          Boolean,
+        ),
+      )}
       onPress={onPress}
       style={styles.card}>
       <SummaryRow
@@ -32,6 +40,7 @@ export default function LeaveCard({entry, daysInYear, onPress}) {
         subtitle={splitNote ? `${subtitle}\n${splitNote}` : subtitle}
         trailing={<AppText weight="semiBold">{days}</AppText>}
       />
+      {hasLongNote && <AppText isUserText>{entry.note}</AppText>}
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import SectionHeader from '@components/layout/SectionHeader';
 import AppText from '@components/text/AppText';
 import {LEAVE_APPEARANCE} from '@constants/leaveAppearance';
 import {addDays, addYears, getLaterDate} from '@domain/calendar';
-import {getLatestEmploymentDate} from '@domain/employment';
+import {getLatestEmploymentDate, suggestDateInRange} from '@domain/employment';
 import {countLeaveDaysInYear} from '@domain/leaveBalance';
 import {ROUTES} from '@navigation/routes';
 import {useLocalizer} from '@providers/LocalizationProvider';
@@ -93,7 +93,15 @@ export default function LeaveSegment({staff}) {
           </Row>
         </Card>
       }
-      buttons={<Button icon="plus" title={t('leave.add')} onPress={openForm} />}
+      buttons={
+        <Button
+          icon="plus"
+          title={t('leave.add')}
+          onPress={() =>
+            openForm({date: suggestDateInRange(staff, year, today)})
+          }
+        />
+      }
     />
   );
 }

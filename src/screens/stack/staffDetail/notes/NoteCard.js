@@ -10,7 +10,7 @@ import {SPACING} from '@constants/theme';
 import {useLocalizer} from '@providers/LocalizationProvider';
 
 /** `onEdit({note})` is null when notes are read-only. Deleting is always allowed. */
-function NoteCard({note, onEdit}) {
+function NoteCard({note, onEdit, throttleDeletion}) {
   const {t, formatDate, formatList} = useLocalizer();
   const handleDelete = useRecordDeletion('evaluationNotes', note);
   const date = formatDate(note.date);
@@ -35,7 +35,7 @@ function NoteCard({note, onEdit}) {
           size={20}
           color="textSecondary"
           label={formatList([t('notes.delete'), date])}
-          onPress={handleDelete}
+          onPress={() => throttleDeletion(handleDelete)}
         />
       </Row>
       <AppText selectable isUserText>

@@ -1,3 +1,4 @@
+import {useCallback, useRef} from 'react';
 import {useSelector} from 'react-redux';
 import Button from '@components/buttons/Button';
 import Banner from '@components/feedback/Banner';
@@ -11,14 +12,29 @@ import SegmentList from '../SegmentList';
 import {useOpenForm} from '../useOpenForm';
 import NoteCard from './NoteCard';
 
+const DOUBLE_TAP_MS = 600;
+
 export default function NotesSegment({staff}) {
   const {t} = useLocalizer();
   const openForm = useOpenForm(ROUTES.noteForm, staff.id, 'writeNotes');
   const notes = useSelector(state => selectEvaluationNotes(state, staff.id));
   const canWrite = useSelector(state => selectIsAllowed(state, 'writeNotes'));
 
+  // The next card moves under the finger, so a double tap would delete it too.
+  const lastDeletionTimeRef = useRef(-Infinity);
+  const throttleDeletion = useCallback(deleteNote => {
+    if (performance.now() - lastDeletionTimeRef.current > DOUBLE_TAP_MS) {
+      lastDeletionTimeRef.current = performance.now();
+      deleteNote();
+    }
+  }, []);
+
   const renderNote = ({item: note}) => (
-    <NoteCard note={note} onEdit={canWrite ? openForm : null} />
+    <NoteCard
+      note={note}
+      onEdit={canWrite ? openForm : null}
+      throttleDeletion={throttleDeletion}
+    />
   );
 
   if (!canWrite && notes.length === 0) {

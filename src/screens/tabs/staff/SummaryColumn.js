@@ -5,7 +5,7 @@ import {SPACING} from '@constants/theme';
 import {useLocalizer} from '@providers/LocalizationProvider';
 
 /** One column of a staff card. `spokenValue` is what a screen reader says. */
-export default function Glance({
+export default function SummaryColumn({
   caption,
   spokenValue,
   indicator,

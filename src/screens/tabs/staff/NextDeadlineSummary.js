@@ -5,14 +5,14 @@ import Row from '@components/layout/Row';
 import AppText from '@components/text/AppText';
 import {useLocalizer} from '@providers/LocalizationProvider';
 import {selectStaffDeadlines} from '@redux/selectors/deadlines';
-import Glance from './Glance';
+import SummaryColumn from './SummaryColumn';
 
-function DeadlineGlance({deadline, staff, ...glanceProps}) {
+function DeadlineSummary({deadline, staff, ...columnProps}) {
   const {formatList} = useLocalizer();
   const {label, badge} = useDeadlineAppearance(deadline, staff);
   return (
-    <Glance
-      {...glanceProps}
+    <SummaryColumn
+      {...columnProps}
       spokenValue={formatList([label, badge.text])}
       indicator={
         <Row>
@@ -20,22 +20,22 @@ function DeadlineGlance({deadline, staff, ...glanceProps}) {
         </Row>
       }>
       <AppText isUserText>{label}</AppText>
-    </Glance>
+    </SummaryColumn>
   );
 }
 
-export default function NextDeadlineGlance({staff, onPress}) {
+export default function NextDeadlineSummary({staff, onPress}) {
   const {t} = useLocalizer();
   const deadline = useSelector(
     state => selectStaffDeadlines(state, staff.id)[0],
   );
-  const glanceProps = {caption: t('staff.nextDeadline'), onPress};
+  const columnProps = {caption: t('staff.nextDeadline'), onPress};
 
   return deadline ? (
-    <DeadlineGlance {...glanceProps} deadline={deadline} staff={staff} />
+    <DeadlineSummary {...columnProps} deadline={deadline} staff={staff} />
   ) : (
-    <Glance {...glanceProps} spokenValue={t('staff.noDeadline')}>
+    <SummaryColumn {...columnProps} spokenValue={t('staff.noDeadline')}>
       <AppText color="textSecondary">{t('staff.noDeadline')}</AppText>
-    </Glance>
+    </SummaryColumn>
   );
 }

@@ -5,9 +5,9 @@ import {getRemainingFraction} from '@domain/leaveBalance';
 import {useLocalizer} from '@providers/LocalizationProvider';
 import {selectLeaveBalance} from '@redux/selectors/leave';
 import {selectToday} from '@redux/selectors/session';
-import Glance from './Glance';
+import SummaryColumn from './SummaryColumn';
 
-export default function LeaveGlance({staff, onPress}) {
+export default function LeaveSummary({staff, onPress}) {
   const {t, formatNumber} = useLocalizer();
   const balance = useSelector(state =>
     selectLeaveBalance(state, staff.id, selectToday(state)),
@@ -20,7 +20,7 @@ export default function LeaveGlance({staff, onPress}) {
   };
 
   return (
-    <Glance
+    <SummaryColumn
       caption={t('staff.leaveLeft')}
       spokenValue={stripEmphasis(t('leave.remainingOf', values))}
       indicator={
@@ -36,6 +36,6 @@ export default function LeaveGlance({staff, onPress}) {
         color={color}
         emphasis={{weight: 'bold', color}}
       />
-    </Glance>
+    </SummaryColumn>
   );
 }
