@@ -87,7 +87,7 @@ test('this employment year leaves out earlier years', async () => {
   await press('Export records');
 
   await chooseOption('CSV files');
-  await chooseOption('This employment year');
+  await chooseOption('This year');
   const text = await exportFiles(phone);
 
   expect(text).toContain('2026-07-02');

@@ -35,6 +35,8 @@ defineScene('hours-leave-days', async app => {
     app,
     app.t('hours.dayStatus.leave', {date: ''}),
   );
+  // The list renders a week only when it comes near the screen.
+  await app.page.mouse.wheel(0, 1600);
   await scrollTo(leaveDay);
 });
 

@@ -18,7 +18,7 @@ export default function SummaryRow({
     <Row>
       {leading}
       <Stack isFlexible>
-        <SplitRow trailing={trailing}>
+        <SplitRow trailing={trailing} minWidth={140}>
           <AppText variant="heading" isUserText>
             {title}
           </AppText>

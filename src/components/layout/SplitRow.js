@@ -1,19 +1,19 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {SPACING} from '@constants/theme';
-import {createThemedStyles} from '@providers/ThemeProvider';
+import {useTheme} from '@providers/ThemeProvider';
 
-/** Puts `trailing` opposite the children, or below them when space runs out. */
-export default function SplitRow({trailing, children}) {
-  const styles = useStyles();
+/** Puts `trailing` opposite the children, or below if they get under `minWidth`. */
+export default function SplitRow({trailing, minWidth = 120, children}) {
+  const flexBasis = minWidth * useTheme().fontScale;
   return (
     <View style={styles.row}>
-      <View style={styles.leading}>{children}</View>
+      <View style={[styles.leading, {flexBasis}]}>{children}</View>
       {trailing}
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({fontScale}) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -22,5 +22,5 @@ const useStyles = createThemedStyles(({fontScale}) => ({
     rowGap: SPACING.xs,
   },
   // With flexShrink, Yoga would zero this basis and never wrap the row.
-  leading: {flexGrow: 1, maxWidth: '100%', flexBasis: 120 * fontScale},
-}));
+  leading: {flexGrow: 1, maxWidth: '100%'},
+});

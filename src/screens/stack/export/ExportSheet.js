@@ -95,14 +95,16 @@ export default function ExportSheet({staff, onClosed}) {
       />
       <ChipField
         label={t('export.period')}
-        hint={period === 'year' ? formatDateRange(ranges.year) : undefined}
+        hint={
+          period === 'year' &&
+          t('export.yearHint', {dates: formatDateRange(ranges.year)})
+        }
         options={Object.keys(ranges).map(value => ({
           value,
           title: t(`export.periods.${value}`),
         }))}
         value={period}
         onChange={setPeriod}
-        fillsWidth={false}
       />
       {period === 'month' && (
         <MonthSwitcher date={monthDate} onChange={setMonthDate} />
