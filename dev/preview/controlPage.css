@@ -16,6 +16,9 @@ body {
 
 iframe {
   flex: none;
+  /* Shrinks the phone to fit a short window. */
+  transform: scale(min(1, (100vh - 48px) / 860px));
+  transform-origin: top;
   border: 8px solid #23272e;
   border-radius: 48px;
   background: Canvas;
