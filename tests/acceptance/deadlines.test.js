@@ -110,6 +110,15 @@ describe('renewing', () => {
     expect(getPageText()).not.toContain('Earlier expiry');
   });
 
+  test('cannot be undone under the open form', async () => {
+    await openDeadlines();
+    await renewForTwoYears();
+
+    await press(/^Visa, Expires/);
+
+    expect(listLabels()).not.toContain('Undo');
+  });
+
   test('assumes no new date', async () => {
     await openDeadlines();
 

@@ -39,6 +39,10 @@ describe('before the start date', () => {
     expect(listLabels()).not.toContain('Fill week');
   });
 
+  test('Hours names the first working day', () => {
+    expect(getPageText()).toContain('The first working day is 1 Mar 2027.');
+  });
+
   test('the hours form opens on the start date', async () => {
     await press('Add hours');
 

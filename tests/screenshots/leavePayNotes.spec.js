@@ -77,3 +77,11 @@ defineScene('notes-form', async app => {
   await openMaria(app, 'notes');
   await app.press(app.t('notes.edit'));
 });
+
+defineScene('leave-long-note', app =>
+  openMaria(app, 'leave', ({leaveEntries}) =>
+    leaveEntries.forEach(entry => {
+      entry.note = 'Flew home for her sister’s wedding. '.repeat(6).trim();
+    }),
+  ),
+);

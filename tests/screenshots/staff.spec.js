@@ -116,3 +116,8 @@ defineScene('detail-long-name @main', async app => {
   await loadStaffWithoutRecords(app, {name: LONG_NAME});
   await app.press(LONG_NAME);
 });
+
+defineScene('detail-not-started', async app => {
+  await loadStaffWithoutRecords(app, {startDate: '2027-03-01'});
+  await app.press('Maria Santos', app.t('segments.hours'));
+});

@@ -21,7 +21,7 @@ import WeekCard from './WeekCard';
 import WeeklyRestSheet from './WeeklyRestSheet';
 
 export default function HoursSegment({staff}) {
-  const {t, formatDuration, formatNumber} = useLocalizer();
+  const {t, formatDate, formatDuration, formatNumber} = useLocalizer();
   const navigation = useNavigation();
   const openForm = useOpenForm(ROUTES.workEntryForm, staff.id);
   const runWithAccess = useAccessGate(staff.id);
@@ -103,7 +103,13 @@ export default function HoursSegment({staff}) {
           <EmptyState
             icon="clock-outline"
             title={t('hours.empty.title')}
-            message={t('hours.empty.message')}
+            message={
+              hasStarted
+                ? t('hours.empty.message')
+                : t('hours.empty.notStarted', {
+                    date: formatDate(staff.startDate),
+                  })
+            }
           />
         }
         buttons={[
